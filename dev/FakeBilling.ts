@@ -1,0 +1,4 @@
+// NOT_BUILT
+export class FakeBilling {
+  constructor(readonly getNow: () => number) {}
+}

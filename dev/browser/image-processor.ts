@@ -1,0 +1,16 @@
+import type { ImageProcessor } from '@/services/image-processor';
+
+export function createBrowserImageProcessor(): ImageProcessor {
+  return {
+    createJpeg: async (source, { maxEdgePixels, quality }) => {
+      const bitmap = await createImageBitmap(await (await fetch(source.uri)).blob());
+      const scale = Math.min(1, maxEdgePixels / Math.max(bitmap.width, bitmap.height));
+      const width = Math.round(bitmap.width * scale);
+      const height = Math.round(bitmap.height * scale);
+      const canvas = new OffscreenCanvas(width, height);
+      canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+      return { uri: URL.createObjectURL(blob), width, height };
+    },
+  };
+}

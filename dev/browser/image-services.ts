@@ -1,0 +1,7 @@
+// NOT_BUILT
+import type { Services } from '@/services/services';
+import { createBrowserImageProcessor } from './image-processor';
+
+export function createBrowserImageServices(): Pick<Services, 'imagePicker' | 'imageProcessor'> {
+  return { imagePicker: {}, imageProcessor: createBrowserImageProcessor() };
+}

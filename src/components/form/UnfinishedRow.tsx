@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Chip } from '../ui/Chip';
+import { ListRow } from '../ui/ListRow';
+import type { FormDraft } from '@/domain/form-draft';
+
+export function UnfinishedChip(): ReactNode {
+  return <Chip label="Unfinished" tone="warning" />;
+}
+
+/** Stands where the draft's record would be listed. */
+export function UnfinishedRow({
+  draft,
+  onPress,
+}: {
+  draft: FormDraft;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <ListRow
+      icon="create-outline"
+      tone="warning"
+      title={draft.title}
+      aria-label={`${draft.title}, unfinished`}
+      trailing={<UnfinishedChip />}
+      onPress={onPress}
+    />
+  );
+}

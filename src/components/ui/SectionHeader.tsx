@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { spacing } from '@/theme/metrics';
+
+type Props = {
+  title: string;
+  /** A text button or a total. */
+  accessory?: ReactNode;
+};
+
+export function SectionHeader({ title, accessory }: Props): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="sectionLabel" color="muted">
+        {title}
+      </AppText>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The 44 pt height, which a button needs, overlaps the gaps between the screen's cards.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    minHeight: 44,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+});

@@ -1,0 +1,96 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { AppText } from './AppText';
+import { Field, type FieldProps, useInputBoxStyle } from './Field';
+import { sizes, spacing } from '@/theme/metrics';
+import { useColors, useColorSchemeName } from '@/theme/theme-context';
+import { typography } from '@/theme/typography';
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style' | 'onBlur'> & {
+    ref?: Ref<TextInput>;
+    /** "code" is centred and heavy, for airports and times. "amount" is display size. */
+    variant?: 'text' | 'code' | 'amount';
+    unit?: string;
+    leading?: ReactNode;
+    /** A control at the end of the box, such as a unit or currency chip. */
+    trailing?: ReactNode;
+    /** Marks the box but leaves the message to a banner, for fields too narrow to hold it. */
+    isErrorHidden?: boolean;
+    onBlur?(): void;
+  };
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, isLabelHidden, hint, error, isErrorHidden, ...boxProps } = props;
+  const { variant = 'text', unit, leading, trailing, onFocus, onBlur, ...inputProps } = boxProps;
+  const colors = useColors();
+  const scheme = useColorSchemeName();
+  const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle(error !== undefined, isFocused);
+
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={isErrorHidden ? undefined : error}
+    >
+      <View style={[boxStyle, variant === 'code' && styles.codeBox]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? unit}
+          autoCorrect={inputProps.multiline === true}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.muted}
+          {...(!inputProps.multiline && NEXT_FIELD_PROPS)}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            styles.input,
+            styles[variant],
+            inputProps.multiline && styles.multiline,
+            !inputProps.value && variant === 'text' && styles.placeholder,
+            { color: colors.text },
+          ]}
+        />
+        {unit && (
+          <AppText variant="captionStrong" color="muted" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+// Number pads on iOS have no return key; the keyboard toolbar moves between those fields.
+const NEXT_FIELD_PROPS: TextInputProps = {
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0, minHeight: sizes.input - 2, padding: 0 },
+  text: { fontSize: typography.control.fontSize, fontWeight: '600' },
+  code: { fontSize: typography.heading.fontSize, fontWeight: '700', textAlign: 'center' },
+  amount: { fontSize: typography.title.fontSize, fontWeight: '800', minHeight: 62 },
+  codeBox: { paddingHorizontal: 2 },
+  multiline: {
+    minHeight: 88,
+    paddingVertical: spacing.md,
+    fontWeight: '400',
+    textAlignVertical: 'top',
+  },
+  placeholder: { fontWeight: '400' },
+  unit: { flexShrink: 0 },
+});

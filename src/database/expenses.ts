@@ -1,0 +1,76 @@
+import type { Reader, SqlRow, Transaction } from './database';
+import { findExpenseType, findPaymentType } from './expense-types';
+import { getPhotosByOwner } from './photos';
+import type { Expense, ExpenseInput } from '@/domain/expense';
+import { normalizeSearchText } from '@/domain/text';
+
+/** Selects expenses with their receipts. clauses is the SQL after FROM expenses. */
+export async function selectExpenses(
+  reader: Reader,
+  clauses: string,
+  parameters: object,
+): Promise<Expense[]> {
+  const rows = await reader.getAll<SqlRow<Omit<Expense, 'receiptPages'>>>(
+    `SELECT id, trip_id AS tripId, type_id AS typeId, type_name AS typeName, category,
+       quantity_unit AS quantityUnit, payment_type_id AS paymentTypeId,
+       payment_type_name AS paymentTypeName, is_reimbursed AS isReimbursed, vendor, date,
+       amount_minor_units AS amountMinorUnits, currency, quantity_hundredths AS quantityHundredths,
+       rate_thousandths AS rateThousandths, is_paper_kept AS isPaperKept, note
+     FROM expenses ${clauses}`,
+    parameters,
+  );
+  const photosByOwner = await getPhotosByOwner(reader, rows);
+  return rows.map((row) => ({
+    ...row,
+    isReimbursed: row.isReimbursed === 1,
+    isPaperKept: row.isPaperKept === null ? null : row.isPaperKept === 1,
+    receiptPages: photosByOwner[row.id] ?? [],
+  }));
+}
+
+export async function findExpense(reader: Reader, id: string): Promise<Expense | null> {
+  return (await selectExpenses(reader, 'WHERE id = :id', { id }))[0] ?? null;
+}
+
+export function listTripExpenses(reader: Reader, tripId: string): Promise<Expense[]> {
+  return selectExpenses(reader, 'WHERE trip_id = :tripId ORDER BY date, sequence', { tripId });
+}
+
+/** Copies the type fields only when typeId or paymentTypeId changes, so Library edits stay out. */
+export async function saveExpense(transaction: Transaction, input: ExpenseInput): Promise<void> {
+  const stored = await findExpense(transaction, input.id);
+  const type =
+    stored?.typeId === input.typeId
+      ? { name: stored.typeName, category: stored.category, quantityUnit: stored.quantityUnit }
+      : await findExpenseType(transaction, input.typeId);
+  const paymentType =
+    stored?.paymentTypeId === input.paymentTypeId
+      ? { name: stored.paymentTypeName, isReimbursed: stored.isReimbursed }
+      : await findPaymentType(transaction, input.paymentTypeId);
+  if (!type || !paymentType) {
+    throw new Error(`typeId ${input.typeId} or paymentTypeId ${input.paymentTypeId} is unknown`);
+  }
+  await transaction.run(
+    `INSERT INTO expenses (id, trip_id, type_id, type_name, category, quantity_unit,
+       payment_type_id, payment_type_name, is_reimbursed, vendor, date, amount_minor_units,
+       currency, quantity_hundredths, rate_thousandths, is_paper_kept, note, search_text)
+     VALUES (:id, :tripId, :typeId, :typeName, :category, :quantityUnit, :paymentTypeId,
+       :paymentTypeName, :isReimbursed, :vendor, :date, :amountMinorUnits, :currency,
+       :quantityHundredths, :rateThousandths, :isPaperKept, :note, :searchText)
+     ON CONFLICT DO UPDATE SET trip_id = :tripId, type_id = :typeId, type_name = :typeName,
+       category = :category, quantity_unit = :quantityUnit, payment_type_id = :paymentTypeId,
+       payment_type_name = :paymentTypeName, is_reimbursed = :isReimbursed, vendor = :vendor,
+       date = :date, amount_minor_units = :amountMinorUnits, currency = :currency,
+       quantity_hundredths = :quantityHundredths, rate_thousandths = :rateThousandths,
+       is_paper_kept = :isPaperKept, note = :note, search_text = :searchText`,
+    {
+      ...input,
+      typeName: type.name,
+      category: type.category,
+      quantityUnit: type.quantityUnit,
+      paymentTypeName: paymentType.name,
+      isReimbursed: paymentType.isReimbursed,
+      searchText: normalizeSearchText(input.vendor, type.name, paymentType.name, input.note),
+    },
+  );
+}

@@ -1,0 +1,41 @@
+import type { Reader, Transaction } from './database';
+import { getDraftTrip } from './trips';
+import type { TrendReading } from '@/domain/trend';
+
+const READING_COLUMNS = `entry_id AS entryId, engine_position AS enginePosition,
+  trip_id AS tripId, leg_id AS legId, altitude_feet AS altitudeFeet, oat_tenths AS oatTenths,
+  ias_knots AS iasKnots, n1_tenths AS n1Tenths, n2_tenths AS n2Tenths,
+  torque_tenths AS torqueTenths, np_tenths AS npTenths, ng_tenths AS ngTenths,
+  itt_celsius AS ittCelsius, fuel_flow_tenths AS fuelFlowTenths,
+  oil_pressure_tenths AS oilPressureTenths, oil_temperature_celsius AS oilTemperatureCelsius,
+  taken_at AS takenAt`;
+
+export function listTripReadings(reader: Reader, tripId: string): Promise<TrendReading[]> {
+  return reader.getAll(
+    `SELECT ${READING_COLUMNS} FROM trend_readings WHERE trip_id = :tripId
+     ORDER BY taken_at, entry_id, engine_position`,
+    { tripId },
+  );
+}
+
+/** Replaces the readings of one entry. An empty list deletes the entry. */
+export async function saveTrendEntry(
+  transaction: Transaction,
+  entry: Pick<TrendReading, 'entryId' | 'tripId'>,
+  readings: Omit<TrendReading, 'entryId' | 'tripId'>[],
+): Promise<void> {
+  await getDraftTrip(transaction, entry.tripId);
+  await transaction.run('DELETE FROM trend_readings WHERE entry_id = :entryId', entry);
+  for (const reading of readings) {
+    await transaction.run(
+      `INSERT INTO trend_readings (entry_id, engine_position, trip_id, leg_id, altitude_feet,
+         oat_tenths, ias_knots, n1_tenths, n2_tenths, torque_tenths, np_tenths, ng_tenths,
+         itt_celsius, fuel_flow_tenths, oil_pressure_tenths, oil_temperature_celsius, taken_at)
+       VALUES (:entryId, :enginePosition, :tripId, (SELECT id FROM legs WHERE id = :legId),
+         :altitudeFeet, :oatTenths, :iasKnots, :n1Tenths, :n2Tenths, :torqueTenths, :npTenths,
+         :ngTenths, :ittCelsius, :fuelFlowTenths, :oilPressureTenths, :oilTemperatureCelsius,
+         :takenAt)`,
+      { ...reading, ...entry },
+    );
+  }
+}

@@ -1,0 +1,32 @@
+import type { Counter } from './counters';
+import type { Instant } from './dates';
+
+export type EngineKind = 'Jet' | 'Turboprop';
+
+export type AircraftDetails = {
+  registration: string;
+  type: string | null;
+  serial: string | null;
+  operator: string | null;
+  engineCount: number;
+  engineKind: EngineKind;
+  /** One entry per engine, in position order. */
+  engineSerials: (string | null)[];
+};
+
+export type Aircraft = AircraftDetails & {
+  id: string;
+  isArchived: boolean;
+  counters: Counter[];
+};
+
+export type CounterEventKind = 'Created' | 'ManualEdit' | 'Close' | 'Reopen';
+
+/** One change of an aircraft's counters, with the values after it. */
+export type CounterEvent = {
+  sequence: number;
+  kind: CounterEventKind;
+  tripNumber: string | null;
+  counters: Counter[];
+  createdAt: Instant;
+};

@@ -1,0 +1,88 @@
+import sumBy from 'lodash/sumBy';
+import type { CounterUsage } from './counters';
+import { type CalendarDate, getUtcDate, getUtcInstant } from './dates';
+import { roundMinutesToTenths } from './duration';
+import type { Fuel } from './fuel';
+
+export type OperationKind = 'Part 91' | 'Part 135' | 'Positioning';
+
+/** Minutes after 00:00 UTC on the leg's date. A value of 1440 or more is on the next day. */
+export type LegTimes = {
+  outMinutes: number | null;
+  offMinutes: number | null;
+  onMinutes: number | null;
+  inMinutes: number | null;
+};
+
+export const LEG_TIME_KEYS = ['outMinutes', 'offMinutes', 'onMinutes', 'inMinutes'] as const;
+
+export type Leg = LegTimes & {
+  id: string;
+  tripId: string;
+  fromAirport: string | null;
+  toAirport: string | null;
+  /** The UTC date of the leg's first time. */
+  date: CalendarDate;
+  fuelUplift: Fuel | null;
+  fuelRemaining: Fuel | null;
+  passengerIds: string[];
+  remarks: string | null;
+  landings: number;
+  engineCycles: number;
+  operationKind: OperationKind | null;
+  /** Tenths of a quart, by engine position. Empty when no oil was added. */
+  oilAddedTenths: (number | null)[];
+};
+
+export type LegTotals = CounterUsage & { blockHourTenths: number };
+
+function calculateHourTenths(
+  startMinutes: number | null,
+  endMinutes: number | null,
+): number | null {
+  if (startMinutes === null || endMinutes === null) return null;
+  return roundMinutesToTenths(endMinutes - startMinutes);
+}
+
+export function calculateFlightHourTenths(times: LegTimes): number | null {
+  return calculateHourTenths(times.offMinutes, times.onMinutes);
+}
+
+export function calculateBlockHourTenths(times: LegTimes): number | null {
+  return calculateHourTenths(times.outMinutes, times.inMinutes);
+}
+
+/** Rounds each leg before adding, so that a printed column adds up. */
+export function calculateLegTotals(legs: Leg[]): LegTotals {
+  return {
+    flightHourTenths: sumBy(legs, (leg) => calculateFlightHourTenths(leg) ?? 0),
+    blockHourTenths: sumBy(legs, (leg) => calculateBlockHourTenths(leg) ?? 0),
+    landings: sumBy(legs, (leg) => leg.landings),
+    engineCycles: sumBy(legs, (leg) => leg.engineCycles),
+  };
+}
+
+/** Returns the times that are set, in order. */
+export function listLegMinutes(times: LegTimes): number[] {
+  return LEG_TIME_KEYS.flatMap((key) => times[key] ?? []);
+}
+
+/** Returns the UTC date of the leg's last time. */
+export function getLegEndDate(leg: LegTimes & { date: CalendarDate }): CalendarDate {
+  return getUtcDate(getUtcInstant(leg.date, listLegMinutes(leg).at(-1) ?? 0));
+}
+
+/** Two legs overlap when one begins before the other ends. Legs that only touch do not. */
+export function areLegsOverlapping(
+  first: LegTimes & { date: CalendarDate },
+  second: LegTimes & { date: CalendarDate },
+): boolean {
+  const a = listLegMinutes(first).map((minutes) => getUtcInstant(first.date, minutes));
+  const b = listLegMinutes(second).map((minutes) => getUtcInstant(second.date, minutes));
+  return Math.min(...a) < Math.max(...b) && Math.min(...b) < Math.max(...a);
+}
+
+/** Gives "KTEB → KASE", with a dash for a missing airport. */
+export function formatLegRoute(leg: Pick<Leg, 'fromAirport' | 'toAirport'>): string {
+  return `${leg.fromAirport ?? '––––'} → ${leg.toAirport ?? '––––'}`;
+}

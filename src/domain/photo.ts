@@ -1,0 +1,12 @@
+export type PhotoOwner = { kind: 'expense' | 'squawk'; id: string };
+
+/** A receipt page or a squawk photo. Its file names derive from id, so no row holds a path. */
+export type Photo = { id: string; width: number; height: number };
+
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
+
+export function getThumbnailFileName(photoId: string): string {
+  return `${photoId}.thumbnail.jpg`;
+}

@@ -1,0 +1,76 @@
+import type { EngineKind } from './aircraft';
+import type { Instant } from './dates';
+
+/** Each value is an integer scaled by the fractionDigits of its TrendParameter. Null is blank. */
+export type FlightConditions = Record<'altitudeFeet' | 'oatTenths' | 'iasKnots', number | null>;
+
+export type EngineValues = Record<
+  | 'n1Tenths'
+  | 'n2Tenths'
+  | 'torqueTenths'
+  | 'npTenths'
+  | 'ngTenths'
+  | 'ittCelsius'
+  | 'fuelFlowTenths'
+  | 'oilPressureTenths'
+  | 'oilTemperatureCelsius',
+  number | null
+>;
+
+/** One engine's values at one moment. The readings that were typed together share entryId. */
+export type TrendReading = FlightConditions &
+  EngineValues & {
+    entryId: string;
+    tripId: string;
+    legId: string | null;
+    enginePosition: number;
+    takenAt: Instant;
+  };
+
+export type TrendParameter<Key> = {
+  key: Key;
+  label: string;
+  unit: string;
+  fractionDigits: number;
+  /** Inclusive bounds of a plausible value, scaled by 10^fractionDigits. */
+  minimum: number;
+  maximum: number;
+};
+
+function defineParameter<Key extends keyof TrendReading>(
+  key: Key,
+  label: string,
+  unit: string,
+  fractionDigits: number,
+  [minimum, maximum]: [number, number],
+): TrendParameter<Key> {
+  const scale = 10 ** fractionDigits;
+  return { key, label, unit, fractionDigits, minimum: minimum * scale, maximum: maximum * scale };
+}
+
+export const CONDITION_PARAMETERS: TrendParameter<keyof FlightConditions>[] = [
+  defineParameter('altitudeFeet', 'Altitude', 'ft', 0, [-2000, 60_000]),
+  defineParameter('oatTenths', 'OAT', '°C', 1, [-90, 60]),
+  defineParameter('iasKnots', 'IAS', 'kt', 0, [0, 600]),
+];
+
+const COMMON_ENGINE_PARAMETERS = [
+  defineParameter('ittCelsius', 'ITT', '°C', 0, [100, 1300]),
+  defineParameter('fuelFlowTenths', 'Fuel flow', 'pph', 1, [0, 20_000]),
+  defineParameter('oilPressureTenths', 'Oil pressure', 'psi', 1, [0, 400]),
+  defineParameter('oilTemperatureCelsius', 'Oil temp', '°C', 0, [-60, 250]),
+];
+
+export const ENGINE_PARAMETERS: Record<EngineKind, TrendParameter<keyof EngineValues>[]> = {
+  Jet: [
+    defineParameter('n1Tenths', 'N1', '%', 1, [0, 120]),
+    defineParameter('n2Tenths', 'N2', '%', 1, [0, 120]),
+    ...COMMON_ENGINE_PARAMETERS,
+  ],
+  Turboprop: [
+    defineParameter('torqueTenths', 'Torque', 'ft-lb', 1, [0, 10_000]),
+    defineParameter('npTenths', 'Np', 'rpm', 1, [0, 3000]),
+    defineParameter('ngTenths', 'Ng', '%', 1, [0, 120]),
+    ...COMMON_ENGINE_PARAMETERS,
+  ],
+};

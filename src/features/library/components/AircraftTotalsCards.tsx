@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CounterFields } from './CounterFields';
+import { FormTextField } from '@/components/form/FormTextField';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { AircraftFormValues } from '@/domain/aircraft-form';
+import { COMPONENT_LABELS, ENGINE_COMPONENTS } from '@/domain/counters';
+import type { AutosavedForm } from '@/hooks/autosaved-form';
+
+type Props = { form: AutosavedForm<AircraftFormValues>; isNew: boolean };
+
+export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
+  const [engineCount, hasApu] = useWatch({
+    control: form.control,
+    name: ['engineCount', 'hasApu'],
+  });
+
+  function copyAirframeValues(engine: (typeof ENGINE_COMPONENTS)[number]): void {
+    const { airframeHours, airframeCycles } = form.getValues();
+    form.commitValues({ [`${engine}Hours`]: airframeHours, [`${engine}Cycles`]: airframeCycles });
+  }
+
+  return (
+    <>
+      <SectionHeader title={isNew ? 'Starting values' : 'Current totals'} />
+      <Card title="Airframe">
+        <CounterFields form={form} component="airframe" />
+      </Card>
+      {ENGINE_COMPONENTS.slice(0, engineCount).map((engine) => (
+        <Card
+          key={engine}
+          title={COMPONENT_LABELS[engine]}
+          accessory={
+            isNew && (
+              <Button
+                label="Same as airframe"
+                accessibilityLabel={`${COMPONENT_LABELS[engine]}: same as airframe`}
+                variant="text"
+                onPress={() => copyAirframeValues(engine)}
+              />
+            )
+          }
+        >
+          <CounterFields form={form} component={engine} />
+          <FormTextField
+            form={form}
+            name={`${engine}Serial`}
+            label={`${COMPONENT_LABELS[engine]} serial`}
+            isLabelHidden
+            placeholder="Serial number (optional)"
+            autoCapitalize="characters"
+          />
+        </Card>
+      ))}
+      <ListGroup>
+        <SwitchRow
+          title="Track an APU"
+          subtitle="You type its reading when you close a trip."
+          value={hasApu}
+          onChange={(value) => form.commitValues({ hasApu: value })}
+        />
+      </ListGroup>
+      {hasApu && (
+        <Card title="APU">
+          <CounterFields form={form} component="apu" />
+        </Card>
+      )}
+      <AppText variant="caption" color="muted" align="center">
+        {isNew
+          ? 'The first trip begins with these values.'
+          : 'A change to the totals applies when you tap Done. Past trips stay as they are.'}
+      </AppText>
+    </>
+  );
+}

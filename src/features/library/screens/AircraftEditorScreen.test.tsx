@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { insertAircraftFixture } from '../../../../dev/fixtures';
+import { renderApp } from '../../../../test/render-app';
+import { fillField, pressButton, pressRadio, typeText } from '../../../../test/user-actions';
+import { findAircraft, getAircraft } from '@/database/aircraft';
+import { listDraftsByKind } from '@/database/form-drafts';
+
+function renderNewAircraft() {
+  return renderApp({
+    getRoutes: () => [{ name: 'AircraftEditor', params: { aircraftId: 'new' } }],
+  });
+}
+
+function renderStoredAircraft() {
+  return renderApp({
+    seed: (transaction) => insertAircraftFixture(transaction),
+    getRoutes: (aircraftId) => [{ name: 'AircraftEditor', params: { aircraftId } }],
+  });
+}
+
+it('stores a new aircraft with an upper-case registration and its starting values', async () => {
+  const app = await renderNewAircraft();
+  await fillField('Registration', ' n19ka ');
+  await pressRadio('1');
+  await fillField('Airframe hours', '1,200.5');
+  await fillField('Airframe cycles', '900');
+  await pressButton('Engine 1: same as airframe');
+  await pressButton('Done');
+
+  expect(await app.read((reader) => findAircraft(reader, 'new'))).toMatchObject({
+    registration: 'N19KA',
+    counters: [
+      { component: 'airframe', hourTenths: 12_005, cycles: 900 },
+      { component: 'engine1', hourTenths: 12_005, cycles: 900 },
+    ],
+  });
+});
+
+it('stays on the screen and names the field when Done finds an error', async () => {
+  await renderStoredAircraft();
+  await typeText('Airframe hours', '1200.55');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Airframe hours can have 1 decimal at most.')).toBeVisible();
+});
+
+it('restores invalid input after a restart', async () => {
+  const app = await renderNewAircraft();
+  await typeText('Airframe hours', '12x');
+  await app.restart();
+
+  expect(await screen.findByLabelText('Airframe hours')).toHaveDisplayValue('12x');
+});
+
+it('stores no draft when the editor is left untouched', async () => {
+  const app = await renderNewAircraft();
+  await pressButton('Back');
+
+  expect(await app.read((reader) => listDraftsByKind(reader, 'aircraft'))).toEqual([]);
+});
+
+it('writes a valid detail on blur', async () => {
+  const app = await renderStoredAircraft();
+  await fillField('Operator', 'Summit Jets');
+
+  const aircraft = await app.read((reader) => getAircraft(reader, app.seeded));
+  expect(aircraft.operator).toBe('Summit Jets');
+});
+
+it('keeps the stored counters when an edit to them is left without Done', async () => {
+  const app = await renderStoredAircraft();
+  await fillField('Airframe hours', '1300');
+  await pressButton('Back');
+
+  const aircraft = await app.read((reader) => getAircraft(reader, app.seeded));
+  expect(aircraft.counters[0]?.hourTenths).toBe(12_000);
+});

@@ -1,0 +1,6 @@
+// NOT_BUILT
+import type { ReactNode } from 'react';
+
+export function WelcomeGate({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import type { AppContext } from '@/operations/app-context';
+import { openAppContext } from '@/operations/open-app-context';
+import type { Services } from '@/services/services';
+
+export type Startup =
+  | { status: 'loading' }
+  | { status: 'ready'; context: AppContext }
+  | { status: 'failed'; error: unknown };
+
+async function startApp(services: Services): Promise<Startup> {
+  try {
+    return { status: 'ready', context: await openAppContext(services) };
+  } catch (error) {
+    return { status: 'failed', error };
+  }
+}
+
+/** Opens the data set at launch, and again on each call of restartApp. */
+export function useStartup(services: Services): { startup: Startup; restartApp(): void } {
+  const [startup, setStartup] = useState<Startup>({ status: 'loading' });
+
+  useEffect(() => {
+    void startApp(services).then(setStartup);
+  }, [services]);
+
+  async function reopenDataSet(): Promise<void> {
+    if (startup.status === 'loading') return;
+    setStartup({ status: 'loading' });
+    // Every write is already committed, so a close that fails loses nothing.
+    if (startup.status === 'ready') await startup.context.database.close().catch(() => undefined);
+    setStartup(await startApp(services));
+  }
+
+  return { startup, restartApp: () => void reopenDataSet() };
+}

@@ -1,0 +1,8 @@
+// NOT_BUILT
+import type { ReactNode } from 'react';
+import type { TripSheet } from '@/domain/trip';
+
+/** One ListRow, never null. */
+export function TripTrendsRow(_props: { sheet: TripSheet }): ReactNode {
+  return null;
+}

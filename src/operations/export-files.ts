@@ -1,0 +1,26 @@
+import deburr from 'lodash/deburr';
+import type { OutgoingFile } from './outgoing';
+import type { StoragePath } from '@/services/file-storage';
+import type { Services } from '@/services/services';
+
+const EXPORT_DIRECTORY = 'cache/exports';
+
+/** Returns a fresh path whose file name joins nameParts, reduced to ASCII letters and digits. */
+export function createExportPath(
+  services: Services,
+  nameParts: string[],
+  extension: string,
+): StoragePath {
+  const words = deburr(nameParts.join(' ')).match(/[a-z0-9]+/gi) ?? [];
+  return `${EXPORT_DIRECTORY}/${services.getNow()}-${services.createId()}/${words.join('-')}.${extension}`;
+}
+
+export async function writeCsvFile(
+  services: Services,
+  nameParts: string[],
+  text: string,
+): Promise<OutgoingFile> {
+  const path = createExportPath(services, nameParts, 'csv');
+  await services.files.writeText(path, text);
+  return { path, mimeType: 'text/csv' };
+}

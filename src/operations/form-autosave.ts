@@ -1,0 +1,159 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import type * as yup from 'yup';
+import type { Database, Transaction } from '@/database/database';
+import { deleteDraft, saveDraft } from '@/database/form-drafts';
+import type { FormDraft } from '@/domain/form-draft';
+
+/** What an editor read when it opened. */
+export type FormSource<Values> = Pick<FormDraft, 'kind' | 'recordId'> & {
+  /** The record as form values, or the defaults of a new record. */
+  values: Values;
+  isStored: boolean;
+  draftValues: Partial<Values> | null;
+};
+
+/** Values is a flat object of what is typed and picked. Parsed is the output of its schema. */
+export type FormRules<Values, Parsed> = {
+  createSchema(values: Values): yup.Schema<Parsed>;
+  describeDraft(values: Values): Pick<FormDraft, 'title' | 'parentId'>;
+  write(transaction: Transaction, parsed: Parsed, changedFields: (keyof Values)[]): Promise<void>;
+  /** When true, the input stays a draft until Done. */
+  requiresDone?(changedFields: (keyof Values)[], isStored: boolean): boolean;
+  /** Deletes what belongs to a record that was never written, such as its photos. */
+  discardUnstored?(transaction: Transaction): Promise<void>;
+};
+
+export type FormAutosave<Values, Parsed> = {
+  setRules(rules: FormRules<Values, Parsed>): void;
+  hasChanges(): boolean;
+  /** Treats the values as edited even if they equal the defaults. */
+  markEdited(): void;
+  /** Resolves false when the write failed. */
+  saveDraft(): Promise<boolean>;
+  /** Writes the record when it has valid changes. Resolves true when nothing is left unwritten. */
+  writeRecord(trigger: 'automatic' | 'done'): Promise<boolean>;
+  /** Deletes the draft, runs task in the same transaction, and ends all further saving. */
+  discard(task?: (transaction: Transaction) => Promise<void>): Promise<void>;
+};
+
+type Options<Values, Parsed> = {
+  database: Database;
+  source: FormSource<Values>;
+  rules: FormRules<Values, Parsed>;
+  getValues(): Values;
+  /** Receives the cause of a failed write, and null once the input is safe again. */
+  onErrorChange(error: unknown): void;
+};
+
+export function createFormAutosave<Values extends object, Parsed>(
+  options: Options<Values, Parsed>,
+): FormAutosave<Values, Parsed> {
+  const { database, source, getValues, onErrorChange } = options;
+  const key = { kind: source.kind, recordId: source.recordId };
+  let { rules } = options;
+  let written = { values: source.values, isStored: source.isStored };
+  let pendingWrite: { values: Values; result: Promise<boolean> } | null = null;
+  let isMarkedEdited = source.draftValues !== null && !source.isStored;
+  let hasRecordWriteFailed = false;
+  let isDiscarded = false;
+
+  /** Includes the fields of a pending write, since that write may still fail. */
+  function listChangedFields(values: Values): (keyof Values)[] {
+    const bases = pendingWrite ? [written.values, pendingWrite.values] : [written.values];
+    return (Object.keys(values) as (keyof Values)[]).filter((name) =>
+      bases.some((base) => !isEqual(values[name], base[name])),
+    );
+  }
+
+  function hasChanges(): boolean {
+    return !isDiscarded && (isMarkedEdited || listChangedFields(getValues()).length > 0);
+  }
+
+  async function saveCurrentDraft(): Promise<boolean> {
+    if (isDiscarded) return true;
+    const values = getValues();
+    const isNeeded = hasChanges();
+    const draft = { ...key, ...rules.describeDraft(values) };
+    // The draft of a stored record holds only its changes, so other fields stay current.
+    const draftValues = written.isStored ? pick(values, listChangedFields(values)) : values;
+    try {
+      await database.write(
+        (transaction) =>
+          isNeeded ? saveDraft(transaction, draft, draftValues) : deleteDraft(transaction, key),
+        { isSilent: true },
+      );
+      hasRecordWriteFailed &&= isNeeded;
+      if (!hasRecordWriteFailed) onErrorChange(null);
+      return true;
+    } catch (error) {
+      onErrorChange(error);
+      return false;
+    }
+  }
+
+  async function writeValues(values: Values, parsed: Parsed): Promise<boolean> {
+    const changedFields = listChangedFields(values);
+    const { write } = rules;
+    try {
+      await database.write(async (transaction) => {
+        await deleteDraft(transaction, key);
+        await write(transaction, parsed, changedFields);
+      });
+      written = { values, isStored: true };
+      isMarkedEdited = false;
+      hasRecordWriteFailed = false;
+      onErrorChange(null);
+      return true;
+    } catch (error) {
+      hasRecordWriteFailed = true;
+      onErrorChange(error);
+      return false;
+    } finally {
+      if (pendingWrite?.values === values) pendingWrite = null;
+    }
+  }
+
+  async function writeRecord(trigger: 'automatic' | 'done'): Promise<boolean> {
+    const values = getValues();
+    if (pendingWrite && isEqual(pendingWrite.values, values)) return pendingWrite.result;
+    if (!hasChanges()) return true;
+    const requiresDone = rules.requiresDone?.(listChangedFields(values), written.isStored);
+    if (requiresDone && trigger !== 'done') return false;
+    const schema = rules.createSchema(values);
+    if (!schema.isValidSync(values)) return false;
+
+    const result = writeValues(values, schema.validateSync(values));
+    pendingWrite = { values, result };
+    return result;
+  }
+
+  async function discardInput(task?: (transaction: Transaction) => Promise<void>): Promise<void> {
+    isDiscarded = true;
+    try {
+      await pendingWrite?.result;
+      await database.write(async (transaction) => {
+        await deleteDraft(transaction, key);
+        if (!written.isStored) await rules.discardUnstored?.(transaction);
+        await task?.(transaction);
+      });
+      onErrorChange(null);
+    } catch (error) {
+      isDiscarded = false;
+      throw error;
+    }
+  }
+
+  return {
+    setRules: (nextRules) => {
+      rules = nextRules;
+    },
+    hasChanges,
+    markEdited: () => {
+      isMarkedEdited = true;
+    },
+    saveDraft: saveCurrentDraft,
+    writeRecord,
+    discard: discardInput,
+  };
+}

@@ -1,0 +1,4 @@
+// NOT_BUILT
+export function DeviceReportPreview(): null {
+  return null;
+}

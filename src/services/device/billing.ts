@@ -1,0 +1,6 @@
+// NOT_BUILT
+import type { BillingService } from '../billing';
+
+export function createDeviceBilling(): BillingService {
+  return {} as BillingService;
+}

@@ -1,0 +1,6 @@
+// NOT_BUILT
+import type { ImageProcessor } from '../image-processor';
+
+export function createDeviceImageProcessor(): ImageProcessor {
+  return {} as ImageProcessor;
+}

@@ -1,0 +1,2 @@
+// NOT_BUILT
+export type MessagingService = object;

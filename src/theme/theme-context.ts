@@ -1,0 +1,12 @@
+import { createContext, use } from 'react';
+import { COLORS, type Colors, type ColorScheme } from './colors';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColorSchemeName(): ColorScheme {
+  return use(ColorSchemeContext);
+}
+
+export function useColors(): Colors {
+  return COLORS[useColorSchemeName()];
+}
