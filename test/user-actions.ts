@@ -29,7 +29,7 @@ export function pressCheckbox(name: Name) {
 }
 
 export async function setSwitch(name: Name, value: boolean) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent.press(await screen.findByRole('switch', { name, checked: !value }));
   await settleApp();
 }
 

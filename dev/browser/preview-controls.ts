@@ -5,6 +5,7 @@ import { savePhoto } from '@/operations/save-photo';
 import type { Services } from '@/services/services';
 import * as fixtures from '../fixtures';
 import { loadSampleImage } from '../sample/sample-images';
+import { createFontScaleSetter } from './font-scale';
 
 export type PreviewControls = {
   services: Services;
@@ -12,6 +13,7 @@ export type PreviewControls = {
   savePhoto: typeof savePhoto;
   loadSampleImage: typeof loadSampleImage;
   saveNavigationState: typeof saveNavigationState;
+  setFontScale(fontScale: number): void;
   /** Opens the data set outside the app, which sees the changes after a reload. */
   openContext(): Promise<AppContext>;
 };
@@ -28,6 +30,7 @@ export function createPreviewControls(services: Services): PreviewControls {
     savePhoto,
     loadSampleImage,
     saveNavigationState,
+    setFontScale: createFontScaleSetter(),
     openContext: () => openAppContext(services),
   };
 }

@@ -1,20 +1,34 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 const VARIANTS = [
-  { name: 'dark', colorScheme: 'dark', width: 390, height: 844 },
-  { name: 'small', colorScheme: 'light', width: 320, height: 568 },
-  { name: 'tablet', colorScheme: 'light', width: 1180, height: 820 },
-  { name: 'light', colorScheme: 'light', width: 390, height: 844 },
+  { name: 'dark', colorScheme: 'dark', width: 390, height: 844, fontScale: 1 },
+  { name: 'small', colorScheme: 'light', width: 320, height: 568, fontScale: 1 },
+  { name: 'tablet', colorScheme: 'light', width: 1180, height: 820, fontScale: 1 },
+  { name: 'large', colorScheme: 'light', width: 390, height: 844, fontScale: 2 },
+  { name: 'light', colorScheme: 'light', width: 390, height: 844, fontScale: 1 },
 ] as const;
 
-/** Writes screenshots/<name>.<variant>.png of the current state, in every variant. */
+async function listAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // These two are about the Tab key in a browser. A phone's screen reader honours aria-hidden.
+    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
+    .exclude('iframe')
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+/** Writes screenshots/<name>.<variant>.png in every variant, and checks the accessibility. */
 export async function captureScreen(page: Page, name: string) {
-  for (const { name: variant, colorScheme, width, height } of VARIANTS) {
+  for (const { name: variant, colorScheme, width, height, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
+    await page.evaluate((scale) => preview.setFontScale(scale), fontScale);
     // Lists measure their rows again after a resize.
     await page.waitForTimeout(250);
     await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
   }
-  await expect(page.getByText('Something went wrong')).toBeHidden();
+  expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
 }

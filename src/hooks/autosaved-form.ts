@@ -74,7 +74,7 @@ export function createAutosavedForm<Values extends FieldValues, Parsed>(
   });
 
   function retrySave(): void {
-    void autosave.saveDraft().then(commitForm);
+    void autosave.retryWrites();
   }
 
   function commitForm(): void {

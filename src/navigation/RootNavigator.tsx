@@ -20,6 +20,7 @@ import { PassengerEditorScreen } from '@/features/library/screens/PassengerEdito
 import { PaymentTypeEditorScreen } from '@/features/library/screens/PaymentTypeEditorScreen';
 import { PilotEditorScreen } from '@/features/library/screens/PilotEditorScreen';
 import { LogbookExportScreen } from '@/features/logbook/screens/LogbookExportScreen';
+import { usePhotoCleanup } from '@/features/photos/hooks/use-photo-cleanup';
 import { useResumeCapture } from '@/features/photos/hooks/use-resume-capture';
 import type { RootStackParams } from '@/features/routes';
 import { useCrashLogging } from '@/features/settings/hooks/use-crash-logging';
@@ -44,6 +45,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator(): ReactNode {
   useCrashLogging();
   useEntitlementRefresh();
+  usePhotoCleanup();
   useResumeCapture();
   useResumePendingSend();
 

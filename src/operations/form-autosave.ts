@@ -33,6 +33,8 @@ export type FormAutosave<Values, Parsed> = {
   saveDraft(): Promise<boolean>;
   /** Writes the record when it has valid changes. Resolves true when nothing is left unwritten. */
   writeRecord(trigger: 'automatic' | 'done'): Promise<boolean>;
+  /** Repeats the writes that failed, a Done included. */
+  retryWrites(): Promise<void>;
   /** Deletes the draft, runs task in the same transaction, and ends all further saving. */
   discard(task?: (transaction: Transaction) => Promise<void>): Promise<void>;
 };
@@ -56,6 +58,7 @@ export function createFormAutosave<Values extends object, Parsed>(
   let pendingWrite: { values: Values; result: Promise<boolean> } | null = null;
   let isMarkedEdited = source.draftValues !== null && !source.isStored;
   let hasRecordWriteFailed = false;
+  let valuesAtDone: Values | null = null;
   let isDiscarded = false;
 
   /** Includes the fields of a pending write, since that write may still fail. */
@@ -116,6 +119,7 @@ export function createFormAutosave<Values extends object, Parsed>(
 
   async function writeRecord(trigger: 'automatic' | 'done'): Promise<boolean> {
     const values = getValues();
+    if (trigger === 'done') valuesAtDone = values;
     if (pendingWrite && isEqual(pendingWrite.values, values)) return pendingWrite.result;
     if (!hasChanges()) return true;
     const requiresDone = rules.requiresDone?.(listChangedFields(values), written.isStored);
@@ -154,6 +158,10 @@ export function createFormAutosave<Values extends object, Parsed>(
     },
     saveDraft: saveCurrentDraft,
     writeRecord,
+    retryWrites: async () => {
+      await saveCurrentDraft();
+      await writeRecord(isEqual(valuesAtDone, getValues()) ? 'done' : 'automatic');
+    },
     discard: discardInput,
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '@/theme/theme-context';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { useColors } from '@/theme/theme-context';
 
 type Props = {
   title: string;
@@ -12,21 +12,30 @@ type Props = {
   onChange(value: boolean): void;
 };
 
+/** The whole row is the switch, since a native one is a small target in turbulence. */
 export function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
   const colors = useColors();
+  const trackColor = value ? colors.primary : colors.switchTrack;
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.subtitle}
+      hasChevron={false}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={colors.onPrimary}
-          trackColor={{ true: colors.primary, false: colors.switchTrack }}
-          hitSlop={12}
-        />
+        <View style={[styles.track, value && styles.onTrack, { backgroundColor: trackColor }]}>
+          <View style={[styles.thumb, { backgroundColor: colors.onPrimary }]} />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 50, padding: 2, borderRadius: 15 },
+  onTrack: { alignItems: 'flex-end' },
+  thumb: { width: 26, height: 26, borderRadius: 13 },
+});

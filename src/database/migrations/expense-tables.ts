@@ -46,6 +46,11 @@ CREATE TABLE photos (
 ) STRICT;
 CREATE INDEX photos_by_owner ON photos (owner_id, position);
 
+-- Photos whose files may exist without a photos row: deleted ones, and saves that did not commit.
+CREATE TABLE unused_photos (
+  id TEXT PRIMARY KEY CHECK (id NOT GLOB '*[^a-zA-Z0-9-]*')
+) STRICT;
+
 CREATE TRIGGER expense_inserted AFTER INSERT ON expenses BEGIN
   UPDATE trips SET revision = revision + 1 WHERE id = NEW.trip_id;
 END;
@@ -62,10 +67,12 @@ CREATE TRIGGER squawk_deleted AFTER DELETE ON squawks BEGIN
   DELETE FROM form_drafts WHERE kind = 'squawk' AND record_id = OLD.id;
 END;
 CREATE TRIGGER photo_inserted AFTER INSERT ON photos BEGIN
+  DELETE FROM unused_photos WHERE id = NEW.id;
   UPDATE trips SET revision = revision + 1
   WHERE id = (SELECT trip_id FROM expenses WHERE id = NEW.owner_id);
 END;
 CREATE TRIGGER photo_deleted AFTER DELETE ON photos BEGIN
+  INSERT OR IGNORE INTO unused_photos (id) VALUES (OLD.id);
   UPDATE trips SET revision = revision + 1
   WHERE id = (SELECT trip_id FROM expenses WHERE id = OLD.owner_id);
 END;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CounterFields } from './CounterFields';
+import { FormSwitchRow } from '@/components/form/FormSwitchRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { AircraftFormValues } from '@/domain/aircraft-form';
 import { COMPONENT_LABELS, ENGINE_COMPONENTS } from '@/domain/counters';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
@@ -58,11 +58,11 @@ export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
         </Card>
       ))}
       <ListGroup>
-        <SwitchRow
+        <FormSwitchRow
+          form={form}
+          name="hasApu"
           title="Track an APU"
           subtitle="You type its reading when you close a trip."
-          value={hasApu}
-          onChange={(value) => form.commitValues({ hasApu: value })}
         />
       </ListGroup>
       {hasApu && (

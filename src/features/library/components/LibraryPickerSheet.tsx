@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
+import { useLibraryEntries } from '../hooks/use-library-entries';
 import { LIBRARY_LABELS } from '../library-labels';
 import { PickerSheet } from '@/components/overlay/PickerSheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Transaction } from '@/database/database';
-import { type LibraryEntry, type LibraryKind, listLibraryEntries } from '@/database/library';
+import type { LibraryKind } from '@/database/library';
 import type { ExpenseCategory } from '@/domain/expense';
 import { TEXT_LIMITS } from '@/domain/field-schemas';
 import { RuleError } from '@/domain/rule-error';
 import { normalizeSearchText } from '@/domain/text';
 import { useAction } from '@/hooks/use-action';
-import { usePagedQuery } from '@/hooks/use-paged-query';
 import { useAppContext } from '@/providers/app-context';
 
 export type LibraryPickerOptions = {
@@ -38,9 +38,7 @@ export function LibraryPickerSheet(props: LibraryPickerOptions & { onClose(): vo
   const [selectedIds, setSelectedIds] = useState(props.selectedIds);
   const name = search.trim().replace(/\s+/g, ' ');
   const filter = { kind, search, isArchived: false, category: name ? undefined : props.category };
-  const query = usePagedQuery<LibraryEntry, LibraryEntry>(['library', filter], (reader, cursor) =>
-    listLibraryEntries(reader, filter, cursor),
-  );
+  const query = useLibraryEntries(filter);
 
   function changeSelection(ids: string[]): void {
     setSelectedIds(ids);

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { createOptions } from '@/components/ui/SegmentedControl';
 import {
   findAircraft,
@@ -69,49 +70,52 @@ function AircraftForm({ source, tripId }: FormProps): ReactNode {
     >
       <Columns
         first={
-          <Card>
-            <FieldRow>
+          <>
+            <SectionHeader title="Details" />
+            <Card>
+              <FieldRow>
+                <FormTextField
+                  form={form}
+                  name="registration"
+                  label="Registration"
+                  autoCapitalize="characters"
+                />
+                <FormTextField
+                  form={form}
+                  name="serial"
+                  label="Serial number"
+                  autoCapitalize="characters"
+                />
+              </FieldRow>
               <FormTextField
                 form={form}
-                name="registration"
-                label="Registration"
-                autoCapitalize="characters"
+                name="type"
+                label="Type"
+                placeholder="Make and model"
+                autoCapitalize="words"
               />
-              <FormTextField
-                form={form}
-                name="serial"
-                label="Serial number"
-                autoCapitalize="characters"
-              />
-            </FieldRow>
-            <FormTextField
-              form={form}
-              name="type"
-              label="Type"
-              placeholder="Make and model"
-              autoCapitalize="words"
-            />
-            <FormTextField form={form} name="operator" label="Operator" autoCapitalize="words" />
-            <FormSegmentedField
-              form={form}
-              name="engineKind"
-              label="Engine kind"
-              options={createOptions(['Jet', 'Turboprop'] as const)}
-            />
-            {source.hasTrips ? (
-              <AppText variant="caption" color="muted">
-                {formatCount(source.values.engineCount, 'engine')}. The count is fixed once the
-                aircraft has a trip.
-              </AppText>
-            ) : (
+              <FormTextField form={form} name="operator" label="Operator" autoCapitalize="words" />
               <FormSegmentedField
                 form={form}
-                name="engineCount"
-                label="Engines"
-                options={createOptions([1, 2, 3, 4])}
+                name="engineKind"
+                label="Engine kind"
+                options={createOptions(['Jet', 'Turboprop'] as const)}
               />
-            )}
-          </Card>
+              {source.hasTrips ? (
+                <AppText variant="caption" color="muted">
+                  {formatCount(source.values.engineCount, 'engine')}. The count is fixed once the
+                  aircraft has a trip.
+                </AppText>
+              ) : (
+                <FormSegmentedField
+                  form={form}
+                  name="engineCount"
+                  label="Engines"
+                  options={createOptions([1, 2, 3, 4])}
+                />
+              )}
+            </Card>
+          </>
         }
         second={
           <>
