@@ -1,7 +1,11 @@
 import type { SendRecord } from '@/database/share-events';
-import type { StoragePath } from '@/services/file-storage';
+import type { ShareFormat } from '@/domain/share-event';
+import type { Attachment } from '@/services/messaging';
 
-export type OutgoingFile = { path: StoragePath; mimeType: string };
+export type OutgoingFile = Attachment & {
+  /** Set when files has several formats, so that each is recorded only once its file is sent. */
+  format?: ShareFormat;
+};
 
 /** Files that are ready to send. */
 export type Outgoing = {
