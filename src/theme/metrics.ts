@@ -6,6 +6,7 @@ export const sizes = {
   touchTarget: 44,
   input: 48,
   button: 52,
+  keyboardToolbar: 54,
   contentWidth: 560,
   wideContentWidth: 960,
 } as const;

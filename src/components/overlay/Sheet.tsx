@@ -25,7 +25,11 @@ export function Sheet({ title, onClose, isTall, footer, children }: Props): Reac
   const insets = useSafeAreaInsets();
   const { hasTwoColumns: isCentered } = useWindowLayout();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={sizes.keyboardToolbar - insets.bottom}
+      style={styles.fill}
+    >
       <Animated.View entering={FadeIn.duration(150)} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden

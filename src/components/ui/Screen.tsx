@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
 
 /** Clears the keyboard toolbar and the error text under the focused field. */
-const KEYBOARD_CLEARANCE = 104;
+const KEYBOARD_CLEARANCE = sizes.keyboardToolbar + 50;
 
 export type ScreenProps = {
   /** Without a title there is no header. */

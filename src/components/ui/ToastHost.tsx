@@ -33,7 +33,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      keyboardOffset={sizes.keyboardToolbar + spacing.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
