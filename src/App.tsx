@@ -15,6 +15,7 @@ import { StartupFailure } from '@/features/startup/components/StartupFailure';
 import { useStartup } from '@/features/startup/hooks/use-startup';
 import { useSettings } from '@/hooks/use-settings';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { useServices } from '@/providers/app-context';
 import { DataProvider } from '@/providers/DataProvider';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { RestartContext } from '@/providers/restart-context';
@@ -24,6 +25,10 @@ void SplashScreen.preventAutoHideAsync();
 
 function ReadyApp(): ReactNode {
   const { appearance } = useSettings();
+  const { setNativeAppearance } = useServices();
+
+  useEffect(() => setNativeAppearance(appearance), [appearance, setNativeAppearance]);
+
   return (
     <ThemeProvider appearance={appearance}>
       <OverlayProvider>

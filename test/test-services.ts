@@ -4,6 +4,7 @@ import { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
 import { createTestBackupServices } from './backup-services';
 import { createTestImageServices } from './image-services';
 import { createTestReportServices } from './report-services';
+import type { Appearance } from '@/domain/settings';
 import type { AppContext } from '@/operations/app-context';
 import { openAppContext } from '@/operations/open-app-context';
 import type { DatePickerProps } from '@/services/date-picker';
@@ -33,6 +34,7 @@ export function createTestServices(platform: TestPlatform = 'ios') {
     playHapticTap: () => {
       haptics.tapCount += 1;
     },
+    setNativeAppearance: (_appearance: Appearance): void => undefined,
     openUrl: async (url: string) => {
       openedUrls.push(url);
     },

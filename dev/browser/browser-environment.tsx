@@ -20,6 +20,7 @@ export async function createEnvironment(defaultName: DataSetName): Promise<DevEn
   const { systemScreens, ...reportServices } = createBrowserReportServices(files);
   const services: Services = {
     ...system,
+    setNativeAppearance: () => undefined,
     openSystemSettings: async () => alert('On a phone, this opens the system settings.'),
     files,
     ...createBrowserBackupServices(files, createDeviceSqlite(), dataSetName),

@@ -1,4 +1,5 @@
 import type { Instant } from '@/domain/dates';
+import type { Appearance } from '@/domain/settings';
 
 export type DeviceLocale = {
   decimalSeparator: string;
@@ -12,6 +13,8 @@ export type SystemServices = {
   locale: DeviceLocale;
   appVersion: string;
   playHapticTap(): void;
+  /** Makes native views, such as pickers and the keyboard, follow appearance. */
+  setNativeAppearance(appearance: Appearance): void;
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
 };

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { SystemServices } from '../system';
 
 export function createDeviceSystem(): SystemServices {
@@ -21,6 +21,8 @@ export function createDeviceSystem(): SystemServices {
       // A device without a vibrator rejects, and the action that was tapped has still happened.
       impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
     },
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     openUrl: async (url) => {
       await Linking.openURL(url);
     },
