@@ -1,4 +1,3 @@
-import { createDeviceSqlite } from '@/services/device/sqlite';
 import { createDeviceSystem } from '@/services/device/system';
 import type { Services } from '@/services/services';
 import type { DevEnvironment } from '../DevApp';
@@ -23,7 +22,7 @@ export async function createEnvironment(defaultName: DataSetName): Promise<DevEn
     setNativeAppearance: () => undefined,
     openSystemSettings: async () => alert('On a phone, this opens the system settings.'),
     files,
-    ...createBrowserBackupServices(files, createDeviceSqlite(), dataSetName),
+    ...createBrowserBackupServices(files),
     ...createBrowserImageServices(),
     ...reportServices,
     billing: new FakeBilling(system.getNow),

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { TabNavigator } from './TabNavigator';
+import { useBackupStartup } from '@/features/backup/hooks/use-backup-startup';
 import { BackupScreen } from '@/features/backup/screens/BackupScreen';
 import { ChecklistEditorScreen } from '@/features/checklists/screens/ChecklistEditorScreen';
 import { ChecklistItemEditorScreen } from '@/features/checklists/screens/ChecklistItemEditorScreen';
@@ -44,6 +45,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactNode {
   useCrashLogging();
+  useBackupStartup();
   useEntitlementRefresh();
   usePhotoCleanup();
   useResumeCapture();

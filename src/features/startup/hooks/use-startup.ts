@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { AppContext } from '@/operations/app-context';
-import { openAppContext } from '@/operations/open-app-context';
+import { closeAppContext, openAppContext } from '@/operations/open-app-context';
 import type { Services } from '@/services/services';
 
 export type Startup =
@@ -27,8 +27,7 @@ export function useStartup(services: Services): { startup: Startup; restartApp()
   async function reopenDataSet(): Promise<void> {
     if (startup.status === 'loading') return;
     setStartup({ status: 'loading' });
-    // Every write is already committed, so a close that fails loses nothing.
-    if (startup.status === 'ready') await startup.context.database.close().catch(() => undefined);
+    if (startup.status === 'ready') await closeAppContext(startup.context);
     setStartup(await startApp(services));
   }
 
