@@ -1,8 +1,11 @@
 import type { Reader, Transaction } from './database';
 import { getDraftTrip } from './trips';
+import type { Leg } from '@/domain/leg';
 import type { TrendReading } from '@/domain/trend';
+import type { IttPoint } from '@/domain/trend-chart';
+import { estimateReadingTime, isOnLegDates } from '@/domain/trend-time';
 
-const READING_COLUMNS = `entry_id AS entryId, engine_position AS enginePosition,
+export const READING_COLUMNS = `entry_id AS entryId, engine_position AS enginePosition,
   trip_id AS tripId, leg_id AS legId, altitude_feet AS altitudeFeet, oat_tenths AS oatTenths,
   ias_knots AS iasKnots, n1_tenths AS n1Tenths, n2_tenths AS n2Tenths,
   torque_tenths AS torqueTenths, np_tenths AS npTenths, ng_tenths AS ngTenths,
@@ -16,6 +19,38 @@ export function listTripReadings(reader: Reader, tripId: string): Promise<TrendR
      ORDER BY taken_at, entry_id, engine_position`,
     { tripId },
   );
+}
+
+/** Lists the engine's latest ITT values, oldest first. */
+export async function listIttPoints(
+  reader: Reader,
+  filter: { aircraftId: string; enginePosition: number; limit: number },
+): Promise<IttPoint[]> {
+  const points = await reader.getAll<IttPoint>(
+    `SELECT entry_id AS entryId, taken_at AS takenAt, itt_celsius AS ittCelsius
+     FROM trend_readings JOIN trips ON trips.id = trip_id
+     WHERE aircraft_id = :aircraftId AND engine_position = :enginePosition
+       AND itt_celsius IS NOT NULL
+     ORDER BY taken_at DESC, entry_id DESC LIMIT :limit`,
+    filter,
+  );
+  return points.reverse();
+}
+
+/** Moves the readings of leg that no longer fall on its dates, as after a corrected date. */
+export async function alignLegReadings(transaction: Transaction, leg: Leg): Promise<void> {
+  const entries = await transaction.getAll<Pick<TrendReading, 'entryId' | 'takenAt'>>(
+    `SELECT DISTINCT entry_id AS entryId, taken_at AS takenAt FROM trend_readings
+     WHERE leg_id = :id ORDER BY taken_at`,
+    leg,
+  );
+  for (const [index, { entryId, takenAt }] of entries.entries()) {
+    if (isOnLegDates(leg, takenAt)) continue;
+    await transaction.run(
+      'UPDATE trend_readings SET taken_at = :takenAt WHERE entry_id = :entryId',
+      { entryId, takenAt: estimateReadingTime(leg, index) },
+    );
+  }
 }
 
 /** Replaces the readings of one entry. An empty list deletes the entry. */

@@ -1,5 +1,8 @@
+import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 import type { EngineKind } from './aircraft';
 import type { Instant } from './dates';
+import { formatLegRoute, type Leg } from './leg';
 
 /** Each value is an integer scaled by the fractionDigits of its TrendParameter. Null is blank. */
 export type FlightConditions = Record<'altitudeFeet' | 'oatTenths' | 'iasKnots', number | null>;
@@ -74,3 +77,35 @@ export const ENGINE_PARAMETERS: Record<EngineKind, TrendParameter<keyof EngineVa
     ...COMMON_ENGINE_PARAMETERS,
   ],
 };
+
+export const ALL_ENGINE_PARAMETERS = uniq(Object.values(ENGINE_PARAMETERS).flat());
+
+/**
+ * Lists the parameters of engineKind, then any other for which hasValue is true.
+ * Values that were recorded before the aircraft's engine kind changed thus stay visible.
+ */
+export function listEngineParameters(
+  engineKind: EngineKind,
+  hasValue: (key: keyof EngineValues) => boolean,
+): TrendParameter<keyof EngineValues>[] {
+  const usedParameters = ALL_ENGINE_PARAMETERS.filter(({ key }) => hasValue(key));
+  return uniq([...ENGINE_PARAMETERS[engineKind], ...usedParameters]);
+}
+
+export function listEnginePositions(engineCount: number): number[] {
+  return Array.from({ length: engineCount }, (_, index) => index + 1);
+}
+
+/** The readings that were typed together. They share their leg, time and flight conditions. */
+export type TrendEntry = [TrendReading, ...TrendReading[]];
+
+export function groupReadingsByEntry(readings: TrendReading[]): TrendEntry[] {
+  return Object.values(groupBy(readings, (reading) => reading.entryId)) as TrendEntry[];
+}
+
+/** Gives "Leg 1 · KTEB → KASE", or "No leg" when legs does not contain legId. */
+export function formatReadingLeg(legs: Leg[], legId: string | null): string {
+  const index = legs.findIndex((leg) => leg.id === legId);
+  const leg = legs[index];
+  return leg ? `Leg ${index + 1} · ${formatLegRoute(leg)}` : 'No leg';
+}

@@ -1,0 +1,40 @@
+import { convertScaledCell, formatCsv } from './csv';
+import type { EngineKind } from '@/domain/aircraft';
+import { getUtcDate } from '@/domain/dates';
+import { CONDITION_PARAMETERS, listEngineParameters } from '@/domain/trend';
+import type { TrendExportRow } from '@/domain/trend-export';
+
+const IDENTITY_HEADERS = [
+  'Registration',
+  'Type',
+  'Aircraft serial',
+  'Engine position',
+  'Engine serial',
+  'Date (UTC)',
+  'Trip',
+  'From',
+  'To',
+];
+
+/** One row per reading, as docs/trend-export.md describes. A blank value is a blank cell. */
+export function createTrendCsv(rows: TrendExportRow[], engineKind: EngineKind): string {
+  const parameters = [
+    ...CONDITION_PARAMETERS,
+    ...listEngineParameters(engineKind, (key) => rows.some((row) => row[key] !== null)),
+  ];
+  return formatCsv([
+    [...IDENTITY_HEADERS, ...parameters.map(({ label, unit }) => `${label} (${unit})`)],
+    ...rows.map((row) => [
+      row.registration,
+      row.type,
+      row.serial,
+      row.enginePosition,
+      row.engineSerial,
+      getUtcDate(row.takenAt),
+      row.tripNumber,
+      row.fromAirport,
+      row.toAirport,
+      ...parameters.map(({ key, fractionDigits }) => convertScaledCell(row[key], fractionDigits)),
+    ]),
+  ]);
+}
