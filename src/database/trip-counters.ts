@@ -68,3 +68,9 @@ export async function saveBeginCounters(
       : { begin: beginCounters, baseline },
   );
 }
+
+/** Makes a Draft follow the aircraft's counters again. */
+export async function resetBeginCounters(transaction: Transaction, tripId: string): Promise<void> {
+  await getDraftTrip(transaction, tripId);
+  await setTripCounters(transaction, tripId, { begin: [], baseline: [] });
+}

@@ -1,6 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import { setAircraftCounters } from './aircraft-counters';
 import type { Reader, Transaction } from './database';
-import { listDraftsByParent } from './form-drafts';
+import { deleteDraft, listDraftsByParent } from './form-drafts';
 import { getTripCounters, setTripCounters } from './trip-counters';
 import { getTripSheet } from './trip-sheet';
 import { getDraftTrip, getTrip } from './trips';
@@ -26,6 +27,8 @@ export type CloseRequest = {
   tripId: string;
   /** The ending values that the pilot confirmed. Omitted components take the proposed values. */
   endCounters: Counter[];
+  /** The computed values that the pilot saw. The close is refused if they are out of date. */
+  expectedFlownCounters?: Counter[];
   isOpenChecklistConfirmed: boolean;
   isDiscardConfirmed: boolean;
 };
@@ -40,6 +43,10 @@ export async function closeTrip(transaction: Transaction, request: CloseRequest)
 
   const blocker = listCloseChecks(sheet, drafts).find((check) => check.isBlocking);
   if (blocker) throw new RuleError(blocker.message);
+  const flownCounters = calculateFlownCounters(sheet);
+  if (!isEqual(flownCounters, request.expectedFlownCounters ?? flownCounters)) {
+    throw new RuleError('The trip has changed. Check the ending values again.');
+  }
   if (hasLowerCounter(endCounters, sheet.beginCounters)) {
     throw new RuleError('An ending value is lower than its begin value.');
   }
@@ -66,8 +73,11 @@ export async function closeTrip(transaction: Transaction, request: CloseRequest)
   await setTripCounters(transaction, tripId, {
     begin: sheet.beginCounters,
     end: endCounters,
-    correction: subtractCounters(endCounters, calculateFlownCounters(sheet)),
+    correction: subtractCounters(endCounters, flownCounters),
   });
+  // A closed trip has no editor in which these drafts could be finished.
+  await deleteDraft(transaction, { kind: 'trip', recordId: tripId });
+  await deleteDraft(transaction, { kind: 'endValues', recordId: tripId });
   await setAircraftCounters(transaction, sheet.aircraftId, endCounters, {
     kind: 'Close',
     tripNumber: sheet.tripNumber,
@@ -100,19 +110,25 @@ export function findLatestClosedTrip(
   );
 }
 
-/** Returns the aircraft to the trip's begin values, which the Draft then follows. */
-export async function reopenTrip(
-  transaction: Transaction,
-  { tripId, isDiscardConfirmed }: { tripId: string; isDiscardConfirmed: boolean },
-): Promise<void> {
-  const trip = await getTrip(transaction, tripId);
+/** Returns the trip, and refuses one that is not its aircraft's latest closed trip. */
+export async function getReopenableTrip(reader: Reader, tripId: string): Promise<Trip> {
+  const trip = await getTrip(reader, tripId);
   if (trip.status === 'Draft') throw new RuleError(`Trip ${trip.tripNumber} is already open.`);
-  const latestTrip = await findLatestClosedTrip(transaction, trip.aircraftId);
+  const latestTrip = await findLatestClosedTrip(reader, trip.aircraftId);
   if (latestTrip && latestTrip.id !== tripId) {
     throw new RuleError(
       `Only the aircraft's latest closed trip can be reopened, and that is ${latestTrip.tripNumber}.`,
     );
   }
+  return trip;
+}
+
+/** Returns the aircraft to the trip's begin values, which the Draft then follows. */
+export async function reopenTrip(
+  transaction: Transaction,
+  { tripId, isDiscardConfirmed }: { tripId: string; isDiscardConfirmed: boolean },
+): Promise<void> {
+  const trip = await getReopenableTrip(transaction, tripId);
   const counters = await getTripCounters(transaction, trip);
   if (doesReopenDiscardHours(counters) && !isDiscardConfirmed) {
     throw new RuleError("The aircraft's totals changed after this trip was closed.");

@@ -34,3 +34,16 @@ export async function reserveNextTripNumber(transaction: Transaction): Promise<v
     { year, lastNumber: await getNextNumber(transaction, year) },
   );
 }
+
+/** True when a trip other than tripId has tripNumber. */
+export async function isTripNumberUsed(
+  reader: Reader,
+  tripNumber: string,
+  tripId: string,
+): Promise<boolean> {
+  const row = await reader.getFirst(
+    'SELECT 1 FROM trips WHERE trip_number = :tripNumber AND id <> :tripId LIMIT 1',
+    { tripNumber, tripId },
+  );
+  return row !== null;
+}

@@ -9,8 +9,9 @@ import { listShareEvents } from './share-events';
 import { listTripSquawks } from './squawks';
 import { listTripReadings } from './trend-readings';
 import { getTripCounters } from './trip-counters';
-import { getTrip } from './trips';
-import type { Trip, TripPayment, TripSheet, TripSnapshot } from '@/domain/trip';
+import { listTripPayments } from './trip-payments';
+import { findTrip, getTrip } from './trips';
+import type { Trip, TripSheet, TripSnapshot } from '@/domain/trip';
 
 async function findStoredSnapshot(reader: Reader, tripId: string): Promise<TripSnapshot | null> {
   const row = await reader.getFirst<{ snapshotJson: string }>(
@@ -62,10 +63,10 @@ export async function getTripSheet(reader: Reader, tripId: string): Promise<Trip
     expenses: await listTripExpenses(reader, tripId),
     trendReadings: await listTripReadings(reader, tripId),
     shareEvents: await listShareEvents(reader, tripId),
-    payments: await reader.getAll<TripPayment>(
-      `SELECT id, date, currency, amount_minor_units AS amountMinorUnits FROM trip_payments
-       WHERE trip_id = :tripId ORDER BY date, rowid`,
-      { tripId },
-    ),
+    payments: await listTripPayments(reader, tripId),
   };
+}
+
+export async function findTripSheet(reader: Reader, tripId: string): Promise<TripSheet | null> {
+  return (await findTrip(reader, tripId)) && getTripSheet(reader, tripId);
 }

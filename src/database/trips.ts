@@ -31,13 +31,14 @@ export async function getDraftTrip(reader: Reader, id: string): Promise<Trip> {
   return trip;
 }
 
-async function moveTripToAircraft(
-  transaction: Transaction,
+/** Refuses an aircraft that lacks the engine of one of the trip's trend readings. */
+export async function assertAircraftFitsTrip(
+  reader: Reader,
   tripId: string,
   aircraftId: string,
 ): Promise<void> {
-  const aircraft = await getAircraft(transaction, aircraftId);
-  const orphanReading = await transaction.getFirst<{ position: number }>(
+  const aircraft = await getAircraft(reader, aircraftId);
+  const orphanReading = await reader.getFirst<{ position: number }>(
     `SELECT engine_position AS position FROM trend_readings
      WHERE trip_id = :tripId AND engine_position > :engineCount LIMIT 1`,
     { tripId, engineCount: aircraft.engineCount },
@@ -48,6 +49,14 @@ async function moveTripToAircraft(
         `which ${aircraft.registration} doesn't have.`,
     );
   }
+}
+
+async function moveTripToAircraft(
+  transaction: Transaction,
+  tripId: string,
+  aircraftId: string,
+): Promise<void> {
+  await assertAircraftFitsTrip(transaction, tripId, aircraftId);
   const statements = [
     'DELETE FROM trip_counters WHERE trip_id = :tripId',
     'DELETE FROM trip_snapshots WHERE trip_id = :tripId',

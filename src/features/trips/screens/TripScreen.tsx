@@ -1,7 +1,46 @@
-// NOT_BUILT
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { ClosedTripSheet } from '../components/ClosedTripSheet';
+import { TripEditor } from '../components/TripEditor';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
+import { findTripSheet } from '@/database/trip-sheet';
+import type { ScreenProps } from '@/features/routes';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
 
-export function TripScreen(): ReactNode {
-  return <Screen title="Trip">{null}</Screen>;
+export function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactNode {
+  const { tripId } = route.params;
+  const query = useDatabaseQuery(['optionalTripSheet', tripId], (reader) =>
+    findTripSheet(reader, tripId),
+  );
+  const sheet = query.data;
+  // Tells a trip that was deleted from a new one, since neither has a sheet.
+  const [storedTripId, setStoredTripId] = useState<string>();
+  if (sheet && storedTripId !== sheet.id) setStoredTripId(sheet.id);
+
+  // After a failed read the previous sheet may be out of date, so the failure replaces it.
+  if (sheet === undefined || query.isError) {
+    return (
+      <Screen title="Trip">
+        <LoadState query={query} />
+      </Screen>
+    );
+  }
+  if (sheet === null && storedTripId === tripId) {
+    return (
+      <Screen title="Trip">
+        <EmptyState
+          icon="trash-outline"
+          tone="muted"
+          title="Trip deleted"
+          message="Its expenses are under Unassigned."
+        >
+          <Button label="Back to trips" variant="secondary" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (sheet && sheet.status !== 'Draft') return <ClosedTripSheet sheet={sheet} />;
+  return <TripEditor key={tripId} {...route.params} sheet={sheet} />;
 }

@@ -1,11 +1,123 @@
-// NOT_BUILT
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { LegInProgressRow } from '../components/LegInProgressRow';
+import { TripList } from '../components/TripList';
+import { TripsSummaryCard } from '../components/TripsSummaryCard';
+import { UnstoredTripRows } from '../components/UnstoredTripRows';
+import { useTripList } from '../hooks/use-trip-list';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { createOptions, SegmentedControl } from '@/components/ui/SegmentedControl';
+import { hasAnyTrip, listUnstoredTripDrafts } from '@/database/trip-summary';
+import type { FormDraft } from '@/domain/form-draft';
+import type { TripStatus } from '@/domain/trip';
+import { useAppNavigation } from '@/features/routes';
+import { TrialChip } from '@/features/subscription/components/TrialChip';
+import { useStartTrip } from '@/features/subscription/hooks/use-start-trip';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+
+const STATUS_OPTIONS = [
+  { value: null, label: 'All' },
+  ...createOptions<TripStatus>(['Draft', 'Closed', 'Sent']),
+];
+
+function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<TripStatus | null>(null);
+  const searchedText = useDeferredValue(search.trim());
+  const query = useTripList({ search: searchedText, status });
+  const showsDrafts = searchedText === '' && (status === null || status === 'Draft');
+  const tripsLabel = status ? `${status} trips` : 'trips';
+
+  function clearFilters(): void {
+    setSearch('');
+    setStatus(null);
+  }
+
+  return (
+    <TripList
+      query={query}
+      header={
+        <>
+          <TrialChip />
+          <LegInProgressRow />
+          <TripsSummaryCard />
+          <SearchField
+            placeholder="Tail, airport, client or trip number"
+            value={search}
+            onChange={setSearch}
+          />
+          <SegmentedControl
+            label="Status"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
+          {showsDrafts && <UnstoredTripRows drafts={drafts} />}
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="search-outline"
+          tone="muted"
+          title={searchedText ? 'No trips found' : `No ${tripsLabel}`}
+          message={
+            searchedText
+              ? `No ${tripsLabel} match “${searchedText}”.`
+              : 'Your other trips are under All.'
+          }
+        >
+          <Button label="Show all trips" variant="secondary" onPress={clearFilters} />
+        </EmptyState>
+      }
+    />
+  );
+}
 
 export function TripsScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const startTrip = useStartTrip();
+  const query = useDatabaseQuery(['tripsTab'], async (reader) => ({
+    hasTrips: await hasAnyTrip(reader),
+    drafts: await listUnstoredTripDrafts(reader),
+  }));
+
+  if (!query.data) {
+    return (
+      <Screen title="Trips" isTab>
+        <LoadState query={query} />
+      </Screen>
+    );
+  }
+  if (!query.data.hasTrips) {
+    return (
+      <Screen title="Trips" isTab action={<TrialChip />}>
+        <UnstoredTripRows drafts={query.data.drafts} />
+        <EmptyState
+          icon="airplane-outline"
+          title="No trip sheets yet"
+          message="Log your legs, snap your receipts and send the report before you leave the ramp."
+        >
+          <Button label="New trip" icon="add" onPress={startTrip} />
+          <Button
+            label="Restore from a backup"
+            variant="text"
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Trips" isTab>
-      {null}
+    <Screen
+      title="Trips"
+      isTab
+      isStatic
+      action={<Button label="New trip" icon="add" size="compact" onPress={startTrip} />}
+    >
+      <SearchableTripList drafts={query.data.drafts} />
     </Screen>
   );
 }
