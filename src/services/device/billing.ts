@@ -1,6 +1,7 @@
-// NOT_BUILT
+import { loadStoreBillingModule } from '../../../modules/store-billing';
 import type { BillingService } from '../billing';
+import { createStoreBilling } from '../store-billing';
 
 export function createDeviceBilling(): BillingService {
-  return {} as BillingService;
+  return createStoreBilling(loadStoreBillingModule());
 }
