@@ -1,7 +1,15 @@
+import uniq from 'lodash/uniq';
 import type { Reader, Transaction } from './database';
+import { deleteDraft } from './form-drafts';
 import { getDraftTrip } from './trips';
 import type { FuelUnit } from '@/domain/fuel';
 import { calculateFlightHourTenths, type Leg } from '@/domain/leg';
+import { RuleError } from '@/domain/rule-error';
+
+type LegKey = Pick<Leg, 'id' | 'tripId'>;
+
+/** Bounds the legs that are read for airport suggestions. */
+const RECENT_LEG_COUNT = 30;
 
 type LegRow = Omit<Leg, 'fuelUplift' | 'fuelRemaining' | 'passengerIds' | 'oilAddedTenths'> & {
   upliftTenths: number;
@@ -74,5 +82,49 @@ export async function saveLeg(transaction: Transaction, leg: Leg): Promise<void>
     `INSERT INTO leg_passengers (leg_id, passenger_id, position)
      SELECT :id, value, key FROM json_each(:passengerIdsJson)`,
     { id: leg.id, passengerIdsJson: JSON.stringify(leg.passengerIds) },
+  );
+}
+
+export async function getLeg(reader: Reader, { id, tripId }: LegKey): Promise<Leg> {
+  const leg = (await listLegs(reader, tripId)).find((candidate) => candidate.id === id);
+  if (!leg) throw new RuleError('This leg was deleted.');
+  return leg;
+}
+
+/** Deletes the leg and its draft. Its trend readings stay on the trip. */
+export async function deleteLeg(transaction: Transaction, { id, tripId }: LegKey): Promise<void> {
+  await getDraftTrip(transaction, tripId);
+  await deleteDraft(transaction, { kind: 'leg', recordId: id });
+  await transaction.run('DELETE FROM legs WHERE id = :id', { id });
+}
+
+/** Swaps the leg with its neighbour. An offset past either end changes nothing. */
+export async function moveLeg(
+  transaction: Transaction,
+  { id, tripId }: LegKey,
+  offset: -1 | 1,
+): Promise<void> {
+  await getDraftTrip(transaction, tripId);
+  const rows = await transaction.getAll<{ id: string; position: number }>(
+    'SELECT id, position FROM legs WHERE trip_id = :tripId ORDER BY position',
+    { tripId },
+  );
+  const index = rows.findIndex((row) => row.id === id);
+  const row = rows[index];
+  const neighbour = rows[index + offset];
+  if (!row || !neighbour) return;
+  const statement = 'UPDATE legs SET position = :position WHERE id = :id';
+  await transaction.run(statement, { id, position: neighbour.position });
+  await transaction.run(statement, { id: neighbour.id, position: row.position });
+}
+
+/** Returns the distinct airports of the latest legs of all trips, most recent first. */
+export async function listRecentAirports(reader: Reader): Promise<string[]> {
+  const rows = await reader.getAll<Pick<Leg, 'fromAirport' | 'toAirport'>>(
+    `SELECT from_airport AS fromAirport, to_airport AS toAirport FROM legs
+     ORDER BY date DESC, rowid DESC LIMIT ${RECENT_LEG_COUNT}`,
+  );
+  return uniq(rows.flatMap((row) => [row.toAirport, row.fromAirport])).filter(
+    (airport) => airport !== null,
   );
 }

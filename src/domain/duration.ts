@@ -9,3 +9,13 @@ export function roundMinutesToTenths(minutes: number): number {
 export function formatHours(hourTenths: number): string {
   return formatDecimal(hourTenths, 1);
 }
+
+/** Like formatHours, with a dash for a duration that is not known. */
+export function formatOptionalHours(hourTenths: number | null): string {
+  return hourTenths === null ? '–' : formatHours(hourTenths);
+}
+
+/** 102 gives "1:42". */
+export function formatElapsedTime(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}

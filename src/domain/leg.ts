@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { MINUTES_PER_DAY } from './clock-time';
 import type { CounterUsage } from './counters';
 import { type CalendarDate, getUtcDate, getUtcInstant } from './dates';
 import { roundMinutesToTenths } from './duration';
@@ -15,6 +16,26 @@ export type LegTimes = {
 };
 
 export const LEG_TIME_KEYS = ['outMinutes', 'offMinutes', 'onMinutes', 'inMinutes'] as const;
+export type LegTimeKey = (typeof LEG_TIME_KEYS)[number];
+
+export const LEG_TIME_LABELS = {
+  outMinutes: 'Out',
+  offMinutes: 'Off',
+  onMinutes: 'On',
+  inMinutes: 'In',
+} as const;
+
+export const BLANK_LEG_TIMES: LegTimes = {
+  outMinutes: null,
+  offMinutes: null,
+  onMinutes: null,
+  inMinutes: null,
+};
+
+/** The limit from a leg's first time to its last. */
+export const MAX_LEG_MINUTES = MINUTES_PER_DAY;
+
+export type LegTime = { key: LegTimeKey; minutes: number };
 
 export type Leg = LegTimes & {
   id: string;
@@ -62,6 +83,21 @@ export function calculateLegTotals(legs: Leg[]): LegTotals {
   };
 }
 
+/** Returns the times that are set, in order, with their keys. */
+export function listLegTimes(times: LegTimes): LegTime[] {
+  return LEG_TIME_KEYS.flatMap((key) => {
+    const minutes = times[key];
+    return minutes === null ? [] : { key, minutes };
+  });
+}
+
+/** Out ≤ Off < On ≤ In: only On may not equal the time before it. */
+export function isLegTimeInOrder(time: LegTime, previous: LegTime): boolean {
+  return time.key === 'onMinutes'
+    ? time.minutes > previous.minutes
+    : time.minutes >= previous.minutes;
+}
+
 /** Returns the times that are set, in order. */
 export function listLegMinutes(times: LegTimes): number[] {
   return LEG_TIME_KEYS.flatMap((key) => times[key] ?? []);
@@ -85,4 +121,43 @@ export function areLegsOverlapping(
 /** Gives "KTEB → KASE", with a dash for a missing airport. */
 export function formatLegRoute(leg: Pick<Leg, 'fromAirport' | 'toAirport'>): string {
   return `${leg.fromAirport ?? '––––'} → ${leg.toAirport ?? '––––'}`;
+}
+
+/** Returns a leg that starts where previousLeg ends, with its passengers and its last UTC date. */
+export function createNextLeg(
+  key: Pick<Leg, 'id' | 'tripId'>,
+  previousLeg: Leg | undefined,
+  today: CalendarDate,
+): Leg {
+  return {
+    ...key,
+    ...BLANK_LEG_TIMES,
+    fromAirport: previousLeg?.toAirport ?? null,
+    toAirport: null,
+    date: previousLeg ? getLegEndDate(previousLeg) : today,
+    fuelUplift: null,
+    fuelRemaining: null,
+    passengerIds: previousLeg?.passengerIds ?? [],
+    remarks: null,
+    landings: 1,
+    engineCycles: 1,
+    operationKind: null,
+    oilAddedTenths: [],
+  };
+}
+
+/** Returns the next leg with the route of previousLeg reversed. */
+export function createReturnLeg(id: string, previousLeg: Leg): Leg {
+  const { tripId, date, fromAirport } = previousLeg;
+  return { ...createNextLeg({ id, tripId }, previousLeg, date), toAirport: fromAirport };
+}
+
+/** Returns the one-based numbers of the other legs that overlap leg. */
+export function listOverlappingLegNumbers(
+  leg: LegTimes & Pick<Leg, 'id' | 'date'>,
+  legs: Leg[],
+): number[] {
+  return legs.flatMap((other, index) =>
+    other.id !== leg.id && areLegsOverlapping(leg, other) ? index + 1 : [],
+  );
 }
