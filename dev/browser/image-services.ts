@@ -1,7 +1,7 @@
-// NOT_BUILT
 import type { Services } from '@/services/services';
+import { createBrowserImagePicker } from './image-picker';
 import { createBrowserImageProcessor } from './image-processor';
 
 export function createBrowserImageServices(): Pick<Services, 'imagePicker' | 'imageProcessor'> {
-  return { imagePicker: {}, imageProcessor: createBrowserImageProcessor() };
+  return { imagePicker: createBrowserImagePicker(), imageProcessor: createBrowserImageProcessor() };
 }

@@ -3,6 +3,7 @@ import { findExpenseType, findPaymentType } from './expense-types';
 import { getPhotosByOwner } from './photos';
 import type { Expense, ExpenseInput } from '@/domain/expense';
 import { normalizeSearchText } from '@/domain/text';
+import type { SqlValue } from '@/services/sqlite';
 
 /** Selects expenses with their receipts. clauses is the SQL after FROM expenses. */
 export async function selectExpenses(
@@ -73,4 +74,54 @@ export async function saveExpense(transaction: Transaction, input: ExpenseInput)
       searchText: normalizeSearchText(input.vendor, type.name, paymentType.name, input.note),
     },
   );
+}
+
+/** Also moves an unfinished edit of the expense, which would otherwise move it back. */
+export async function moveExpense(
+  transaction: Transaction,
+  id: string,
+  tripId: string | null,
+): Promise<void> {
+  const statements = [
+    'UPDATE expenses SET trip_id = :tripId WHERE id = :id AND trip_id IS NOT :tripId',
+    `UPDATE form_drafts
+     SET parent_id = :tripId, values_json = json_replace(values_json, '$.tripId', :tripId)
+     WHERE kind = 'expense' AND record_id = :id`,
+  ];
+  for (const statement of statements) await transaction.run(statement, { id, tripId });
+}
+
+type RawRow = Record<string, SqlValue>;
+
+/** The rows that deleteExpense removed, by table, as SELECT * returned them. */
+export type DeletedExpense = Record<'expenses' | 'form_drafts' | 'photos', RawRow[]>;
+
+/** Deletes the expense, its form draft and its photo rows, whichever of them exist. */
+export async function deleteExpense(transaction: Transaction, id: string): Promise<DeletedExpense> {
+  function deleteRows(clauses: string): Promise<RawRow[]> {
+    return transaction.getAll(`DELETE FROM ${clauses} RETURNING *`, { id });
+  }
+  // The expense goes last, since its trigger would delete the other rows unseen.
+  return {
+    photos: await deleteRows('photos WHERE owner_id = :id'),
+    form_drafts: await deleteRows("form_drafts WHERE kind = 'expense' AND record_id = :id"),
+    expenses: await deleteRows('expenses WHERE id = :id'),
+  };
+}
+
+/** Inserts the rows again unchanged, so the expense keeps its position and its copied names. */
+export async function restoreExpense(
+  transaction: Transaction,
+  deleted: DeletedExpense,
+): Promise<void> {
+  for (const [table, rows] of Object.entries(deleted)) {
+    for (const row of rows) {
+      const columns = Object.keys(row);
+      const placeholders = columns.map((column) => `:${column}`);
+      await transaction.run(
+        `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
+        row,
+      );
+    }
+  }
 }

@@ -32,3 +32,47 @@ export function insertPhoto(
     { ...photo, ownerKind: owner.kind, ownerId: owner.id },
   );
 }
+
+export async function listPhotos(reader: Reader, ownerId: string): Promise<Photo[]> {
+  return (await getPhotosByOwner(reader, [{ id: ownerId }]))[ownerId] ?? [];
+}
+
+// A trigger adds each deleted photo to unused_photos, and removes each inserted one from it.
+
+export function deletePhoto(transaction: Transaction, id: string): Promise<void> {
+  return transaction.run('DELETE FROM photos WHERE id = :id', { id });
+}
+
+export function deleteOwnerPhotos(transaction: Transaction, ownerId: string): Promise<void> {
+  return transaction.run('DELETE FROM photos WHERE owner_id = :ownerId', { ownerId });
+}
+
+/** Moves the photo with id to the page position of replacedId, and deletes that one. */
+export async function replacePhoto(
+  transaction: Transaction,
+  replacedId: string,
+  id: string,
+): Promise<void> {
+  await transaction.run(
+    `UPDATE photos
+     SET position = coalesce((SELECT position FROM photos WHERE id = :replacedId), position)
+     WHERE id = :id`,
+    { id, replacedId },
+  );
+  await deletePhoto(transaction, replacedId);
+}
+
+export function insertUnusedPhotoId(transaction: Transaction, id: string): Promise<void> {
+  return transaction.run('INSERT INTO unused_photos (id) VALUES (:id)', { id });
+}
+
+export async function listUnusedPhotoIds(reader: Reader): Promise<string[]> {
+  const rows = await reader.getAll<{ id: string }>(
+    'SELECT id FROM unused_photos WHERE id NOT IN (SELECT id FROM photos)',
+  );
+  return rows.map((row) => row.id);
+}
+
+export function deleteUnusedPhotoId(transaction: Transaction, id: string): Promise<void> {
+  return transaction.run('DELETE FROM unused_photos WHERE id = :id', { id });
+}

@@ -46,3 +46,9 @@ export type Expense = ExpenseInput & {
   isReimbursed: boolean;
   receiptPages: Photo[];
 };
+
+/** What a list row shows of an expense. */
+export type ExpenseSummary = Omit<
+  Expense,
+  'paymentTypeId' | 'isReimbursed' | 'isPaperKept' | 'note' | 'receiptPages'
+> & { firstPhotoId: string | null; hasDraft: boolean };

@@ -1,9 +1,30 @@
 import { data as isoCurrencies } from 'currency-codes';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { formatDecimal } from './decimal';
 
 export type Money = { currency: string; amountMinorUnits: number };
 
-const FRACTION_DIGITS = new Map(isoCurrencies.map(({ code, digits }) => [code, digits]));
+export type Currency = { code: string; name: string; countries: string[]; digits: number };
+
+/** In ISO 4217 since 2025, which is after the list in currency-codes. */
+const CARIBBEAN_GUILDER: Currency = {
+  code: 'XCG',
+  name: 'Caribbean Guilder',
+  countries: ['Curaçao', 'Sint Maarten'],
+  digits: 2,
+};
+
+/** In order of code. */
+export const CURRENCIES: Currency[] = sortBy(
+  uniqBy(
+    [...isoCurrencies.map((entry) => ({ ...entry, name: entry.currency })), CARIBBEAN_GUILDER],
+    'code',
+  ),
+  'code',
+);
+
+const FRACTION_DIGITS = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
 
 /** Each symbol identifies one currency. Other currencies show their code. */
 const SYMBOLS: Record<string, string> = {
@@ -33,6 +54,11 @@ export function getCurrencySymbol(currency: string): string | null {
   return SYMBOLS[currency] ?? null;
 }
 
+/** Gives "$", or "CHF" and a no-break space. */
+export function getCurrencyPrefix(currency: string): string {
+  return getCurrencySymbol(currency) ?? `${currency}\u00a0`;
+}
+
 /** Gives "1,486.20". */
 export function formatAmount({ amountMinorUnits, currency }: Money): string {
   return formatDecimal(amountMinorUnits, getCurrencyFractionDigits(currency));
@@ -40,7 +66,7 @@ export function formatAmount({ amountMinorUnits, currency }: Money): string {
 
 /** Gives "$1,486.20" or "CHF 86.00". */
 export function formatMoney(money: Money): string {
-  return (getCurrencySymbol(money.currency) ?? `${money.currency}\u00a0`) + formatAmount(money);
+  return getCurrencyPrefix(money.currency) + formatAmount(money);
 }
 
 /** Gives "$4,402.10 + €86.00". */

@@ -10,3 +10,6 @@ export function getPhotoFileName(photoId: string): string {
 export function getThumbnailFileName(photoId: string): string {
   return `${photoId}.thumbnail.jpg`;
 }
+
+/** Where a captured image goes. Without replacedPhotoId it becomes the owner's last page. */
+export type CaptureTarget = { owner: PhotoOwner; replacedPhotoId?: string };

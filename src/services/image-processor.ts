@@ -1,3 +1,5 @@
+import type { ImageEdit } from '@/domain/image-edit';
+
 export type ImageFile = { uri: string; width: number; height: number };
 
 export type JpegOptions = {
@@ -5,6 +7,8 @@ export type JpegOptions = {
   maxEdgePixels: number;
   /** From 0 to 1. */
   quality: number;
+  /** Applied before scaling. */
+  edit?: ImageEdit;
 };
 
 export type ImageProcessor = {

@@ -1,8 +1,52 @@
-// NOT_BUILT
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOpenExpense } from '../hooks/use-open-expense';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatMoneyTotals, sumByCurrency } from '@/domain/money';
+import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
+import { useAppNavigation } from '@/features/routes';
+import { useDraftsByParent } from '@/hooks/use-drafts';
+import { spacing } from '@/theme/metrics';
 
-/** One ListRow with the count and total, never null. */
-export function TripExpensesRow(_props: { sheet: TripSheet }): ReactNode {
-  return null;
+/** One ListRow with the count and total, never null. Its button adds an expense in one tap. */
+export function TripExpensesRow({ sheet }: { sheet: TripSheet }): ReactNode {
+  const navigation = useAppNavigation();
+  const openExpense = useOpenExpense();
+  const draftCount = useDraftsByParent(sheet.id, 'expense').length;
+  const { expenses } = sheet;
+  const summary =
+    expenses.length === 0
+      ? 'None yet'
+      : joinDetails(String(expenses.length), formatMoneyTotals(sumByCurrency(expenses)));
+  return (
+    <View style={styles.row}>
+      <View style={styles.link}>
+        <ListRow
+          icon="receipt-outline"
+          title="Expenses"
+          subtitle={
+            <>
+              {summary}
+              {draftCount > 0 && (
+                <AppText variant="caption" color="warning">
+                  {` · ${draftCount} unfinished`}
+                </AppText>
+              )}
+            </>
+          }
+          hasChevron={false}
+          onPress={() => navigation.navigate('TripExpenses', { tripId: sheet.id })}
+        />
+      </View>
+      <IconButton icon="add" label="Add expense" isTinted onPress={() => openExpense(sheet.id)} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  link: { flex: 1 },
+});

@@ -1,2 +1,18 @@
-// NOT_BUILT
-export function useResumeCapture(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { useCaptureReview } from './use-capture-review';
+import { useAction } from '@/hooks/use-action';
+import { takeInterruptedCapture } from '@/operations/capture-photo';
+import { useAppContext } from '@/providers/app-context';
+
+/** At launch, continues a capture during which Android ended the app. */
+export function useResumeCapture(): void {
+  const context = useAppContext();
+  const review = useCaptureReview();
+  const resume = useAction(async () => {
+    const capture = await takeInterruptedCapture(context);
+    if (capture) review.run(capture);
+  }, "Couldn't check for a photo in progress.");
+
+  const resumeCapture = useEffectEvent(resume.run);
+  useEffect(() => resumeCapture(), []);
+}

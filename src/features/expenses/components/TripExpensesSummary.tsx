@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { formatMoney, formatMoneyTotals, sumByCurrency } from '@/domain/money';
+import { calculateDueToPilot } from '@/domain/reimbursement';
+import { formatCount, joinDetails } from '@/domain/text';
+import type { TripSheet } from '@/domain/trip';
+import { spacing } from '@/theme/metrics';
+
+/** The trip's total per currency, and the part of it that the pilot is reimbursed for. */
+export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode {
+  const totals = sumByCurrency(sheet.expenses);
+  const dueTotals = calculateDueToPilot(sheet.expenses);
+  return (
+    <Card isTinted>
+      <View>
+        <View style={styles.row}>
+          <AppText variant="captionStrong">
+            {joinDetails(sheet.tripNumber, sheet.aircraft.registration)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {formatCount(sheet.expenses.length, 'expense')}
+          </AppText>
+        </View>
+        {totals.map((total, index) => (
+          <AppText
+            key={total.currency}
+            variant={totals.length === 1 ? 'title' : 'metric'}
+            isTabular
+          >
+            {index > 0 && '+ '}
+            {formatMoney(total)}
+          </AppText>
+        ))}
+      </View>
+      <Divider isOnTint />
+      <View style={styles.row}>
+        <AppText color="muted">Due to pilot</AppText>
+        <AppText variant="bodyStrong" isTabular>
+          {formatMoneyTotals(dueTotals) || 'Nothing'}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,62 @@
+import { PHOTO_LABELS } from '../photo-labels';
+import { useCaptureReview } from './use-capture-review';
+import { useDialogs } from '@/components/overlay/use-dialogs';
+import type { PhotoOwner } from '@/domain/photo';
+import { useAction } from '@/hooks/use-action';
+import { captureImage } from '@/operations/capture-photo';
+import { useAppContext } from '@/providers/app-context';
+import type { ImageSource } from '@/services/image-picker';
+
+export type PhotoCaptureOptions = {
+  owner: PhotoOwner;
+  /** Called before the camera opens. Pass form.markEdited. False stops the capture. */
+  onBeforeCapture(): Promise<boolean>;
+  /** Called once a new photo is stored and cropped. */
+  onPhotoStored?(): void;
+};
+
+export type PhotoCapture = {
+  capturePhoto(source: ImageSource, replacedPhotoId?: string): void;
+  isPending: boolean;
+};
+
+export function usePhotoCapture(options: PhotoCaptureOptions): PhotoCapture {
+  const { owner, onBeforeCapture, onPhotoStored } = options;
+  const context = useAppContext();
+  const { showMenu } = useDialogs();
+  const review = useCaptureReview(onPhotoStored);
+  const openSettings = useAction(context.services.openSystemSettings, "Couldn't open Settings.");
+
+  const openPicker = useAction(async (source: ImageSource, replacedPhotoId?: string) => {
+    if (!(await onBeforeCapture())) return;
+    const capture = await captureImage(context, { owner, replacedPhotoId }, source);
+    if (capture) review.run(capture);
+  }, "Couldn't get the photo.");
+
+  const openCamera = useAction(async (replacedPhotoId?: string) => {
+    if (await context.services.imagePicker.requestCameraPermission()) {
+      openPicker.run('camera', replacedPhotoId);
+      return;
+    }
+    showMenu({
+      title: 'Camera access is off',
+      message: `${PHOTO_LABELS[owner.kind].cameraPurpose} Allow it in Settings, or use a photo you already have.`,
+      items: [
+        {
+          label: 'Choose from photo library',
+          icon: 'images-outline',
+          onPress: () => openPicker.run('library', replacedPhotoId),
+        },
+        { label: 'Open Settings', icon: 'settings-outline', onPress: openSettings.run },
+      ],
+    });
+  }, "Couldn't open the camera.");
+
+  return {
+    capturePhoto: (source, replacedPhotoId) =>
+      source === 'camera'
+        ? openCamera.run(replacedPhotoId)
+        : openPicker.run(source, replacedPhotoId),
+    isPending: openPicker.isPending || review.isPending,
+  };
+}
