@@ -9,6 +9,7 @@ import { loadBrowserFileStorage } from './file-storage';
 import { createBrowserImageServices } from './image-services';
 import { createPreviewControls } from './preview-controls';
 import { createBrowserReportServices } from './report-services';
+import { addTransactionLock } from './transaction-lock';
 
 /** Fakes each capability that a browser lacks. "?data=empty" selects the empty data set. */
 export async function createEnvironment(defaultName: DataSetName): Promise<DevEnvironment> {
@@ -17,12 +18,14 @@ export async function createEnvironment(defaultName: DataSetName): Promise<DevEn
   const system = createDeviceSystem();
   const files = await loadBrowserFileStorage(dataSetName);
   const { systemScreens, ...reportServices } = createBrowserReportServices(files);
+  const backupServices = createBrowserBackupServices(files);
   const services: Services = {
     ...system,
     setNativeAppearance: () => undefined,
     openSystemSettings: async () => alert('On a phone, this opens the system settings.'),
     files,
-    ...createBrowserBackupServices(files),
+    ...backupServices,
+    sqlite: addTransactionLock(backupServices.sqlite),
     ...createBrowserImageServices(),
     ...reportServices,
     billing: new FakeBilling(system.getNow),
