@@ -57,7 +57,7 @@ function StartupSwitch({ services }: { services: Services }): ReactNode {
   }
   return (
     <RestartContext value={restartApp}>
-      <DataProvider context={startup.context}>
+      <DataProvider key={startup.launchId} context={startup.context}>
         <CrashBoundary>
           <Suspense fallback={<LaunchView />}>
             <ReadyApp />

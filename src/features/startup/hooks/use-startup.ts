@@ -5,12 +5,13 @@ import type { Services } from '@/services/services';
 
 export type Startup =
   | { status: 'loading' }
-  | { status: 'ready'; context: AppContext }
+  | { status: 'ready'; context: AppContext; launchId: string }
   | { status: 'failed'; error: unknown };
 
 async function startApp(services: Services): Promise<Startup> {
   try {
-    return { status: 'ready', context: await openAppContext(services) };
+    const context = await openAppContext(services);
+    return { status: 'ready', context, launchId: services.createId() };
   } catch (error) {
     return { status: 'failed', error };
   }
