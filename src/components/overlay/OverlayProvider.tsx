@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 /** Shows what render returns above the app, and resolves with the argument of close. */
 export type PresentOverlay = <Result>(
@@ -30,6 +31,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     render: (close: (result: Result | null) => void) => ReactNode,
   ): Promise<Result | null> {
     Keyboard.dismiss();
+    Toast.hide();
     lastIdRef.current += 1;
     const id = lastIdRef.current;
     return new Promise((resolve) => {

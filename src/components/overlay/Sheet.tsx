@@ -66,9 +66,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: Props): Reac
               {children}
             </ScrollView>
           )}
-          {footer ? (
-            <View style={[styles.footer, isTall && styles.tallFooter]}>{footer}</View>
-          ) : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
@@ -99,6 +97,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  tallFooter: { paddingTop: spacing.md },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

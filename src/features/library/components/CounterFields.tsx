@@ -5,6 +5,7 @@ import { FieldRow } from '@/components/ui/FieldRow';
 import type { CounterFormValues } from '@/domain/counter-form';
 import { COMPONENT_LABELS, type CounterComponent } from '@/domain/counters';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 type Props<Values extends CounterFormValues> = {
   form: AutosavedForm<Values>;
@@ -14,6 +15,7 @@ type Props<Values extends CounterFormValues> = {
 /** The hours and cycles of one component. The fields are named "Engine 1 hours" and so on. */
 export function CounterFields<Values extends CounterFormValues>(props: Props<Values>): ReactNode {
   const { form, component } = props;
+  const { isNarrow } = useWindowLayout();
   const label = COMPONENT_LABELS[component];
   return (
     <FieldRow>
@@ -22,7 +24,7 @@ export function CounterFields<Values extends CounterFormValues>(props: Props<Val
         name={`${component}Hours` as FieldPathByValue<Values, string>}
         label={`${label} hours`}
         isLabelHidden
-        unit="hours"
+        unit={isNarrow ? 'h' : 'hours'}
         inputMode="decimal"
       />
       <FormTextField
@@ -30,7 +32,7 @@ export function CounterFields<Values extends CounterFormValues>(props: Props<Val
         name={`${component}Cycles` as FieldPathByValue<Values, string>}
         label={`${label} cycles`}
         isLabelHidden
-        unit="cycles"
+        unit={isNarrow ? 'cyc' : 'cycles'}
         inputMode="numeric"
       />
     </FieldRow>
