@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
 
 type Props = {
@@ -10,12 +11,15 @@ type Props = {
 };
 
 export function SectionHeader({ title, accessory }: Props): ReactNode {
+  const { isStacked } = useWindowLayout();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="sectionLabel" color="muted">
         {title}
       </AppText>
-      {accessory}
+      {accessory ? (
+        <View style={[styles.accessory, !isStacked && styles.inlineAccessory]}>{accessory}</View>
+      ) : null}
     </View>
   );
 }
@@ -30,7 +34,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
     minHeight: 44,
+    paddingVertical: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
+  accessory: { maxWidth: '100%', justifyContent: 'center' },
+  inlineAccessory: { minHeight: 44, marginVertical: -spacing.md },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from './AppText';
@@ -21,13 +21,19 @@ type Props = {
 export function SwipeRow({ itemId, actions, children }: Props): ReactNode {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
 
-  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    return () => setIsOpen(false);
+  }, [itemId]);
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderRightActions={(_progress, _translation, swipeable) => (
         // Screen readers use the visible equivalents.
@@ -52,12 +58,13 @@ export function SwipeRow({ itemId, actions, children }: Props): ReactNode {
         </View>
       )}
     >
-      {children}
+      <View style={isOpen && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 76,
