@@ -32,7 +32,7 @@ function joinPhrases(...parts: (string | false)[]): string {
 }
 
 function joinSentences(...sentences: (string | false)[]): string {
-  return sentences.filter(Boolean).join(' ');
+  return sentences.filter(Boolean).join('\n');
 }
 
 /** Names what a delete loses and what it keeps. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useRefetchTripSheet } from '../hooks/use-optional-trip-sheet';
 import { CloseCheckList } from './CloseCheckList';
 import { CounterCard } from './CounterCard';
 import { EndingValueCard } from './EndingValueCard';
@@ -9,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { closeTrip } from '@/database/trip-lifecycle';
 import { listOpenEntries } from '@/domain/checklist';
@@ -35,6 +37,7 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { locale, playHapticTap } = useServices();
   const { requestConfirmation } = useDialogs();
+  const refetchTripSheet = useRefetchTripSheet(tripId);
 
   const components = beginCounters.map(({ component }) => component);
   const flownCounters = calculateFlownCounters(sheet);
@@ -60,8 +63,9 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
 
   function confirmDiscard(): Promise<boolean | null> {
     return requestConfirmation({
-      title: `Replace the totals of ${registration}?`,
-      message: `This trip's begin values were overridden and differ from what is now on record. Closing discards the totals on record.`,
+      title: "Replace the aircraft's totals?",
+      message:
+        "This trip's begin values were overridden and differ from what is now on record. Closing discards the totals on record.",
       details: (
         <>
           <CounterCard title={`${registration} now`} counters={sheet.aircraftCounters} />
@@ -81,6 +85,7 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
     await form.markEdited();
     if (!(await form.submit())) return;
     playHapticTap();
+    await refetchTripSheet();
     navigation.popTo('Trip', { tripId });
   }, "Couldn't close the trip.");
 
@@ -89,6 +94,7 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
       form={form}
       title="Close trip"
       action={null}
+      isWide
       footer={
         <Button
           label={hasOpenChecklist ? 'Close with open checklist' : 'Close trip'}
@@ -97,34 +103,44 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
         />
       }
     >
-      <Card isTinted>
-        <TripMetrics legs={sheet.legs} />
-      </Card>
-      <CloseCheckList sheet={sheet} checks={checks} />
-      {overrideNote && (
-        <Banner
-          tone={discardsHours ? 'warning' : 'accent'}
-          title="Begin values"
-          message={overrideNote}
-          action={{
-            label: 'Review',
-            accessibilityLabel: 'Review the begin values',
-            onPress: () => navigation.navigate('BeginValues', { tripId }),
-          }}
-        />
-      )}
-      <SectionHeader title="Ending values" />
-      {beginCounters.map((begin) => (
-        <EndingValueCard
-          key={begin.component}
-          form={form}
-          begin={begin}
-          flown={findCounter(flownCounters, begin.component) ?? begin}
-        />
-      ))}
-      <AppText variant="caption" color="muted" align="center">
-        The next trip in {registration} begins with these values.
-      </AppText>
+      <Columns
+        first={
+          <>
+            <Card isTinted>
+              <TripMetrics legs={sheet.legs} />
+            </Card>
+            <CloseCheckList sheet={sheet} checks={checks} />
+            {overrideNote && (
+              <Banner
+                tone={discardsHours ? 'warning' : 'accent'}
+                title="Begin values"
+                message={overrideNote}
+                action={{
+                  label: 'Review',
+                  accessibilityLabel: 'Review the begin values',
+                  onPress: () => navigation.navigate('BeginValues', { tripId }),
+                }}
+              />
+            )}
+          </>
+        }
+        second={
+          <>
+            <SectionHeader title="Ending values" />
+            {beginCounters.map((begin) => (
+              <EndingValueCard
+                key={begin.component}
+                form={form}
+                begin={begin}
+                flown={findCounter(flownCounters, begin.component) ?? begin}
+              />
+            ))}
+            <AppText variant="caption" color="muted" align="center">
+              The next trip in {registration} begins with these values.
+            </AppText>
+          </>
+        }
+      />
     </FormScreen>
   );
 }

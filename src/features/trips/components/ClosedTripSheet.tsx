@@ -24,11 +24,13 @@ import { TripLegsSection } from '@/features/legs/components/TripLegsSection';
 import { CounterTable } from '@/features/library/components/CounterTable';
 import { useAppNavigation } from '@/features/routes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/theme-context';
 
 type Props = { sheet: TripSheet };
 
 function OverviewCard({ sheet }: Props): ReactNode {
+  const colors = useColors();
   const dateRange = getTripDateRange(sheet.legs);
   return (
     <Card isTinted>
@@ -37,7 +39,9 @@ function OverviewCard({ sheet }: Props): ReactNode {
           <AppText variant="captionStrong" color="muted">
             {dateRange && formatDateRange(...dateRange)}
           </AppText>
-          <TripStatusChip status={sheet.status} />
+          <View style={[styles.chipRing, { borderColor: colors.tintBorder }]}>
+            <TripStatusChip status={sheet.status} />
+          </View>
         </View>
         <AppText variant="metric">{formatTripRoute(sheet.legs)}</AppText>
         <AppText color="muted">
@@ -154,6 +158,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  // The Closed chip has the colour of the card.
+  chipRing: { borderWidth: 1, borderRadius: radii.chip + 1 },
   details: { gap: spacing.sm },
   detail: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
   detailLabel: { flexShrink: 0 },

@@ -7,9 +7,9 @@ import { TripMenuButton } from './TripMenuButton';
 import { TripSectionRows } from './TripSectionRows';
 import { FormLoader } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { getNewTripOffer } from '@/database/trip-offer';
 import { findTrip, saveTripHeader } from '@/database/trips';
 import { joinDetails } from '@/domain/text';
@@ -129,11 +129,15 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
               <TripSectionRows sheet={sheet} />
             </>
           ) : (
-            <AppText variant="caption" color="muted" align="center">
-              {hasAircraft
-                ? 'Change what differs, or go straight to the first leg.'
-                : 'Start with the aircraft. Its totals become your begin values.'}
-            </AppText>
+            <EmptyState
+              icon={hasAircraft ? 'navigate-outline' : 'airplane-outline'}
+              title={hasAircraft ? 'Ready for the first leg' : 'Start with the aircraft'}
+              message={
+                hasAircraft
+                  ? 'Change whatever differs, or go straight on.'
+                  : "Its hours and cycles become the trip's begin values."
+              }
+            />
           )
         }
       />

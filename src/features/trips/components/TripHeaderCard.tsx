@@ -18,6 +18,7 @@ import type { TripFormValues } from '@/domain/trip-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDraftsByParent } from '@/hooks/use-drafts';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
 
 type Props = {
@@ -37,7 +38,7 @@ function BeginSummary(props: { counters: Counter[]; sheet: TripSheet | null }): 
   return (
     <>
       <AppText variant="caption" color="muted">
-        {`Begins ${formatHours(hourTenths)} h · ${formatCount(cycles, 'cycle')}`}
+        {`Begins ${formatHours(hourTenths)} h · ${formatCount(cycles, 'cycle').replace(' ', '\u00a0')}`}
       </AppText>
       {overrideNote && (
         <>
@@ -55,6 +56,7 @@ function BeginSummary(props: { counters: Counter[]; sheet: TripSheet | null }): 
 export function TripHeaderCard(props: Props): ReactNode {
   const { form, tripId, sheet, onExpandedChange, onEditBeginValues } = props;
   const aircraftId = useWatch({ control: form.control, name: 'aircraftId' });
+  const { isNarrow, isStacked } = useWindowLayout();
   const { errors } = useFormState({ control: form.control });
   const hasUnfinishedBeginValues = useDraftsByParent(tripId, 'beginValues').length > 0;
   const offeredCounters = useDatabaseQuery(['offeredCounters', aircraftId], async (reader) =>
@@ -76,7 +78,7 @@ export function TripHeaderCard(props: Props): ReactNode {
     <ListGroup>
       {sheet && (
         <ListRow
-          icon="airplane-outline"
+          icon={isNarrow || isStacked ? undefined : 'airplane-outline'}
           title={aircraftName}
           subtitle={!isExpanded && beginSummary}
           accessibilityHint="Aircraft, crew, client and begin values"

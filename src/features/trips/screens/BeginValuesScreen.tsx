@@ -107,8 +107,8 @@ function BeginValuesForm({ source }: { source: Source }): ReactNode {
           key={counter.component}
           form={form}
           component={counter.component}
-          hoursCaption={`On record ${formatHours(counter.hourTenths)}`}
-          cyclesCaption={`On record ${formatDecimal(counter.cycles, 0)}`}
+          hoursCaption={`Now ${formatHours(counter.hourTenths)}`}
+          cyclesCaption={`Now ${formatDecimal(counter.cycles, 0)}`}
         >
           <OverrideNote
             form={form}

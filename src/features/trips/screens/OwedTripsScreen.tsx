@@ -28,8 +28,7 @@ export function OwedTripsScreen({ navigation }: ScreenProps<'OwedTrips'>): React
             <Card isTinted>
               <OwedAmounts totals={summary.owedTotals} />
               <AppText variant="caption" color="muted">
-                Still unpaid on {formatCount(summary.owedTripCount, 'closed trip')}. Open a trip to
-                mark it paid.
+                On {formatCount(summary.owedTripCount, 'closed trip')}. Open one to mark it paid.
               </AppText>
             </Card>
           )

@@ -1,19 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { ClosedTripSheet } from '../components/ClosedTripSheet';
 import { TripEditor } from '../components/TripEditor';
+import { useOptionalTripSheet } from '../hooks/use-optional-trip-sheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
-import { findTripSheet } from '@/database/trip-sheet';
 import type { ScreenProps } from '@/features/routes';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 
 export function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactNode {
   const { tripId } = route.params;
-  const query = useDatabaseQuery(['optionalTripSheet', tripId], (reader) =>
-    findTripSheet(reader, tripId),
-  );
+  const query = useOptionalTripSheet(tripId);
   const sheet = query.data;
   // Tells a trip that was deleted from a new one, since neither has a sheet.
   const [storedTripId, setStoredTripId] = useState<string>();

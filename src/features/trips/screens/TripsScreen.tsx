@@ -17,6 +17,7 @@ import { useAppNavigation } from '@/features/routes';
 import { TrialChip } from '@/features/subscription/components/TrialChip';
 import { useStartTrip } from '@/features/subscription/hooks/use-start-trip';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 
 const STATUS_OPTIONS = [
   { value: null, label: 'All' },
@@ -26,6 +27,7 @@ const STATUS_OPTIONS = [
 function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<TripStatus | null>(null);
+  const { isNarrow, isStacked } = useWindowLayout();
   const searchedText = useDeferredValue(search.trim());
   const query = useTripList({ search: searchedText, status });
   const showsDrafts = searchedText === '' && (status === null || status === 'Draft');
@@ -45,7 +47,9 @@ function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
           <LegInProgressRow />
           <TripsSummaryCard />
           <SearchField
-            placeholder="Tail, airport, client or trip number"
+            placeholder={
+              isNarrow || isStacked ? 'Search trips' : 'Tail, airport, client or trip number'
+            }
             value={search}
             onChange={setSearch}
           />
