@@ -21,8 +21,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Queries resolve between a test's steps. Tests await visible results, not act() scopes.
+const EXPECTED_ERRORS = [
+  // Queries resolve between a test's steps. Tests await visible results, not act() scopes.
+  'not wrapped in act',
+  // Jest loads the CommonJS build of Swipeable, in which Babel cannot mark every worklet.
+  'Some of the callbacks in the gesture are worklets',
+];
 const logError = console.error;
 console.error = (...parts) => {
-  if (!String(parts[0]).includes('not wrapped in act')) logError(...parts);
+  if (!EXPECTED_ERRORS.some((text) => String(parts[0]).includes(text))) logError(...parts);
 };
