@@ -1,16 +1,16 @@
+import { type ChecklistEntry, type ChecklistItem, listMissingTexts } from '@/domain/checklist';
+import type { Trip } from '@/domain/trip';
 import type { Reader, Transaction } from './database';
 import { deleteDraft } from './form-drafts';
 import { type LibraryEntry, listLibraryEntries } from './library';
 import type { Page } from './page';
 import { getDraftTrip } from './trips';
-import { type ChecklistEntry, type ChecklistItem, listMissingTexts } from '@/domain/checklist';
-import type { Trip } from '@/domain/trip';
 
 /** An aircraft as the list of checklists shows it. */
 export type ChecklistSummary = LibraryEntry & { itemCount: number };
 
 /** Another aircraft's checklist, which can be copied. */
-export type ChecklistSource = { aircraftId: string; registration: string; texts: string[] };
+type ChecklistSource = { aircraftId: string; registration: string; texts: string[] };
 
 export async function listChecklistSummaries(
   reader: Reader,

@@ -1,11 +1,11 @@
+import { RuleError } from '@/domain/rule-error';
+import type { Squawk, SquawkStatus } from '@/domain/squawk';
+import type { Trip } from '@/domain/trip';
 import { findAircraft } from './aircraft';
 import type { Reader, Transaction } from './database';
 import { createPage, type Page, PAGE_SIZE } from './page';
 import { getPhotosByOwner } from './photos';
 import { findTrip } from './trips';
-import { RuleError } from '@/domain/rule-error';
-import type { Squawk, SquawkStatus } from '@/domain/squawk';
-import type { Trip } from '@/domain/trip';
 
 export type SquawkInput = Omit<Squawk, 'createdAt' | 'photos'>;
 

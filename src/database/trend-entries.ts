@@ -1,9 +1,9 @@
-import type { Transaction } from './database';
-import { listLegs } from './legs';
-import { listTripReadings, saveTrendEntry } from './trend-readings';
 import type { TrendReading } from '@/domain/trend';
 import type { TypedReading } from '@/domain/trend-form';
 import { getReadingTime } from '@/domain/trend-time';
+import type { Transaction } from './database';
+import { listLegs } from './legs';
+import { listTripReadings, saveTrendEntry } from './trend-readings';
 
 /** Stores typed readings as one entry. An edit keeps the entry's time unless it picks another leg. */
 export async function saveTypedReadings(

@@ -1,10 +1,10 @@
-import { getAircraft } from './aircraft';
-import type { Reader } from './database';
-import { READING_COLUMNS } from './trend-readings';
 import type { AircraftDetails } from '@/domain/aircraft';
 import type { Instant } from '@/domain/dates';
 import type { TrendReading } from '@/domain/trend';
 import { getInstantBounds, type TrendExportRow, type TrendFilter } from '@/domain/trend-export';
+import { getAircraft } from './aircraft';
+import type { Reader } from './database';
+import { READING_COLUMNS } from './trend-readings';
 
 /** The instants are null when readingCount is 0. */
 export type TrendSummary = {

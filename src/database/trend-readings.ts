@@ -1,9 +1,9 @@
-import type { Reader, Transaction } from './database';
-import { getDraftTrip } from './trips';
 import type { Leg } from '@/domain/leg';
 import type { TrendReading } from '@/domain/trend';
 import type { IttPoint } from '@/domain/trend-chart';
 import { estimateReadingTime, isOnLegDates } from '@/domain/trend-time';
+import type { Reader, Transaction } from './database';
+import { getDraftTrip } from './trips';
 
 export const READING_COLUMNS = `entry_id AS entryId, engine_position AS enginePosition,
   trip_id AS tripId, leg_id AS legId, altitude_feet AS altitudeFeet, oat_tenths AS oatTenths,

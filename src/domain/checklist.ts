@@ -15,7 +15,8 @@ export function listOpenEntries(entries: ChecklistEntry[]): ChecklistEntry[] {
 }
 
 export const STARTER_CHECKLIST = [
-  'Chocks in, gear pins installed',
+  'Chocks in',
+  'Gear pins installed',
   'Pitot covers on',
   'Engine covers on',
   'Oil levels checked',

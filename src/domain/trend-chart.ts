@@ -5,9 +5,9 @@ import { formatCount } from './text';
 export type IttPoint = { entryId: string; takenAt: Instant; ittCelsius: number };
 
 /** ticks are round values from minimum to maximum, both included. */
-export type ChartScale = { minimum: number; maximum: number; ticks: number[] };
+type ChartScale = { minimum: number; maximum: number; ticks: number[] };
 
-export type ChartFrame = { width: number; height: number; insetX: number; insetY: number };
+type ChartFrame = { width: number; height: number; insetX: number; insetY: number };
 
 const TICK_STEPS = [10, 20, 50, 100, 200];
 const LARGEST_TICK_STEP = 500;

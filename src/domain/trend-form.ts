@@ -17,7 +17,7 @@ export type TrendFieldName = keyof FlightConditions | EngineFieldName;
 
 export type TrendFormValues = Record<TrendFieldName, string> & { legId: string | null };
 
-export type ParsedTrendForm = Record<TrendFieldName, number | null> & { legId: string | null };
+type ParsedTrendForm = Record<TrendFieldName, number | null> & { legId: string | null };
 
 /** What is typed for one engine, with the conditions that the engines share. */
 export type TypedReading = FlightConditions & EngineValues & { enginePosition: number };

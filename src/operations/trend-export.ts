@@ -1,13 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
-import type { AppContext } from './app-context';
-import { writeCsvFile } from './export-files';
-import type { Outgoing } from './outgoing';
 import { listTrendExportRows } from '@/database/trend-export';
 import { formatDateRange, getUtcDate } from '@/domain/dates';
 import { RuleError } from '@/domain/rule-error';
 import { joinDetails } from '@/domain/text';
 import type { TrendFilter } from '@/domain/trend-export';
 import { createTrendCsv } from '@/reports/trend-csv';
+import type { AppContext } from './app-context';
+import { writeCsvFile } from './export-files';
+import type { Outgoing } from './outgoing';
 
 /** Writes the manufacturer's spreadsheet. A send is recorded on each trip that it covers. */
 export async function createTrendOutgoing(

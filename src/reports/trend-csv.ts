@@ -1,8 +1,8 @@
-import { convertScaledCell, formatCsv } from './csv';
 import type { EngineKind } from '@/domain/aircraft';
 import { getUtcDate } from '@/domain/dates';
 import { CONDITION_PARAMETERS, listEngineParameters } from '@/domain/trend';
 import type { TrendExportRow } from '@/domain/trend-export';
+import { convertScaledCell, formatCsv } from './csv';
 
 const IDENTITY_HEADERS = [
   'Registration',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConfirmItemDelete } from '../hooks/use-confirm-item-delete';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -11,9 +10,10 @@ import type { ChecklistItem } from '@/domain/checklist';
 import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { useConfirmItemDelete } from '../hooks/use-confirm-item-delete';
 
 /** index is the item's index in the whole checklist, also while a search hides other items. */
-export type IndexedItem = ChecklistItem & { index: number };
+type IndexedItem = ChecklistItem & { index: number };
 
 type EditableProps = { item: IndexedItem; isUnfinished: boolean; onPress(): void };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useChecklistSources } from '../hooks/use-checklist-sources';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppNavigation } from '@/features/routes';
 import { useServices } from '@/providers/app-context';
+import { useChecklistSources } from '../hooks/use-checklist-sources';
 
 type Props = { aircraftId: string; registration: string };
 

@@ -1,7 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { EditableItemRow, MovableItemRow } from '../components/ChecklistItemRows';
-import { EmptyChecklist } from '../components/EmptyChecklist';
-import { useChecklistSources } from '../hooks/use-checklist-sources';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -22,6 +19,9 @@ import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useServices } from '@/providers/app-context';
+import { EditableItemRow, MovableItemRow } from '../components/ChecklistItemRows';
+import { EmptyChecklist } from '../components/EmptyChecklist';
+import { useChecklistSources } from '../hooks/use-checklist-sources';
 
 /** A shorter checklist fits on the screen and needs no search. */
 const SEARCHABLE_ITEM_COUNT = 10;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useConfirmItemDelete } from '../hooks/use-confirm-item-delete';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -12,6 +11,7 @@ import { useAction } from '@/hooks/use-action';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { useConfirmItemDelete } from '../hooks/use-confirm-item-delete';
 
 type FormProps = {
   source: LoadedForm<{ values: { text: string }; isStored: boolean }>;

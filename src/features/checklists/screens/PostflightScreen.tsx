@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { EmptyChecklist } from '../components/EmptyChecklist';
-import { PostflightRow } from '../components/PostflightRow';
-import { PostflightSummary } from '../components/PostflightSummary';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -14,6 +11,9 @@ import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
+import { EmptyChecklist } from '../components/EmptyChecklist';
+import { PostflightRow } from '../components/PostflightRow';
+import { PostflightSummary } from '../components/PostflightSummary';
 
 const TITLE = 'Postflight';
 

@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { useSquawkDrafts } from '../hooks/use-squawk-drafts';
-import { ClosedSquawksSheet } from './ClosedSquawksSheet';
-import { SquawkRow } from './SquawkRow';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +12,9 @@ import { sortSquawksByUrgency } from '@/domain/squawk';
 import { useAppNavigation } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServices } from '@/providers/app-context';
+import { useSquawkDrafts } from '../hooks/use-squawk-drafts';
+import { ClosedSquawksSheet } from './ClosedSquawksSheet';
+import { SquawkRow } from './SquawkRow';
 
 /** Section of the aircraft page: its open squawks, and the way to the closed ones. */
 export function AircraftSquawksSection({ aircraft }: { aircraft: Aircraft }): ReactNode {

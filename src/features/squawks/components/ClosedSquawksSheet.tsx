@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { SquawkRow } from './SquawkRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { PagedList } from '@/components/ui/PagedList';
 import { listClosedSquawks } from '@/database/squawks';
 import type { Squawk } from '@/domain/squawk';
 import { usePagedQuery } from '@/hooks/use-paged-query';
+import { SquawkRow } from './SquawkRow';
 
 type Props = { aircraftId: string; onClose(squawkId: string | null): void };
 

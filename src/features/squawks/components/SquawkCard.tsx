@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSquawkTone, SEVERITY_TONES } from '../squawk-tones';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,12 +11,13 @@ import { setSquawkStatus } from '@/database/squawks';
 import { formatUtcDateTime } from '@/domain/dates';
 import type { Squawk, SquawkStatus } from '@/domain/squawk';
 import type { Trip } from '@/domain/trip';
-import { PhotoThumbnail } from '@/features/photos/components/PhotoThumbnail';
 import { useAppNavigation } from '@/features/routes';
 import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
 import { spacing } from '@/theme/metrics';
+import { getSquawkTone, SEVERITY_TONES } from '../squawk-tones';
+import { SquawkPhotos } from './SquawkPhotos';
 
 function SquawkButtons({ squawk, tripId }: { squawk: Squawk; tripId: string }): ReactNode {
   const { id, system } = squawk;
@@ -35,7 +35,7 @@ function SquawkButtons({ squawk, tripId }: { squawk: Squawk; tripId: string }): 
   }, "Couldn't close the squawk.");
 
   return (
-    <FieldRow>
+    <FieldRow stacksWhenNarrow>
       <Button
         label="Edit"
         accessibilityLabel={`Edit squawk: ${system}`}
@@ -75,20 +75,14 @@ export function SquawkCard({ squawk, trip, isUnfinished }: Props): ReactNode {
           </AppText>
         </View>
       </View>
-      <View style={styles.wrappedRow}>
+      <View style={styles.chips}>
         <Chip label={squawk.severity} tone={isOpen ? SEVERITY_TONES[squawk.severity] : 'muted'} />
         <Chip label={squawk.status} tone={isOpen ? 'muted' : 'success'} />
         {squawk.tripId !== trip.id && <Chip label="Carried over" />}
         {isEditable && isUnfinished && <UnfinishedChip />}
       </View>
       <AppText>{squawk.description}</AppText>
-      {squawk.photos.length > 0 && (
-        <View style={styles.wrappedRow}>
-          {squawk.photos.map((photo) => (
-            <PhotoThumbnail key={photo.id} photo={photo} />
-          ))}
-        </View>
-      )}
+      <SquawkPhotos photos={squawk.photos} />
       {isEditable && <SquawkButtons squawk={squawk} tripId={trip.id} />}
     </Card>
   );
@@ -97,5 +91,5 @@ export function SquawkCard({ squawk, trip, isUnfinished }: Props): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { SEVERITY_TONES } from '../squawk-tones';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { findWorstOpenSeverity, summarizeSquawks } from '@/domain/squawk';
 import type { TripSheet } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
 import { useDraftsByParent } from '@/hooks/use-drafts';
+import { SEVERITY_TONES } from '../squawk-tones';
 
 export function TripSquawksRow({ sheet }: { sheet: TripSheet }): ReactNode {
   const navigation = useAppNavigation();

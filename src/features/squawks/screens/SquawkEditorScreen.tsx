@@ -38,9 +38,9 @@ const SEVERITY_OPTIONS = createOptions<SquawkSeverity>(['Info', 'Deferred', 'Gro
 const STATUS_OPTIONS = createOptions<SquawkStatus>(['Open', 'Closed']);
 
 const SEVERITY_HINTS: Record<SquawkSeverity, string> = {
-  Info: 'For the record. No action is needed before the next flight.',
-  Deferred: 'The aircraft can fly until it is fixed.',
-  Grounding: 'Shows as a red banner on every trip until it is closed.',
+  Info: 'A note for maintenance and the next crew.',
+  Deferred: 'The repair is put off, such as under the MEL.',
+  Grounding: 'Shows as a red banner until it is closed.',
 };
 
 type Loaded = {

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { SquawkCard } from '../components/SquawkCard';
-import { useSquawkDrafts } from '../hooks/use-squawk-drafts';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +10,8 @@ import type { TripSheet } from '@/domain/trip';
 import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
 import { useServices } from '@/providers/app-context';
+import { SquawkCard } from '../components/SquawkCard';
+import { useSquawkDrafts } from '../hooks/use-squawk-drafts';
 
 const TITLE = 'Squawks';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { EngineSelector } from './EngineSelector';
-import { IttCard } from './IttCard';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Aircraft } from '@/domain/aircraft';
 import { useAppNavigation } from '@/features/routes';
+import { EngineSelector } from './EngineSelector';
+import { IttCard } from './IttCard';
 
 /** About one point per pixel of a phone's chart. */
 const CHART_POINT_LIMIT = 300;

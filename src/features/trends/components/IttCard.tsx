@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IttChart } from './IttChart';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LoadState } from '@/components/ui/LoadState';
@@ -7,6 +7,7 @@ import { listIttPoints } from '@/database/trend-readings';
 import { getUtcDate } from '@/domain/dates';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServices } from '@/providers/app-context';
+import { IttChart } from './IttChart';
 
 type Props = {
   aircraftId: string;
@@ -27,7 +28,7 @@ export function IttCard({ highlightedEntryId, ...filter }: Props): ReactNode {
 
   if (!query.data || query.isError) {
     return (
-      <Card title={title}>
+      <Card title={title} style={styles.loading}>
         <LoadState query={query} />
       </Card>
     );
@@ -60,3 +61,8 @@ export function IttCard({ highlightedEntryId, ...filter }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the card with its chart, so that a change of engine does not move the screen.
+  loading: { minHeight: 224 },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { TrendFields } from './TrendFields';
+import { StyleSheet } from 'react-native';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -9,6 +9,8 @@ import type { Leg } from '@/domain/leg';
 import { CONDITION_PARAMETERS, formatReadingLeg } from '@/domain/trend';
 import type { TrendFormValues } from '@/domain/trend-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { spacing } from '@/theme/metrics';
+import { TrendFields } from './TrendFields';
 
 const CONDITION_FIELDS = CONDITION_PARAMETERS.map((parameter) => ({
   ...parameter,
@@ -51,8 +53,17 @@ function LegChip({ form, legs }: Props): ReactNode {
 
 export function TrendConditionsCard({ form, legs }: Props): ReactNode {
   return (
-    <Card title="Conditions" accessory={legs.length > 0 && <LegChip form={form} legs={legs} />}>
+    <Card
+      title="Conditions"
+      accessory={legs.length > 0 && <LegChip form={form} legs={legs} />}
+      style={styles.card}
+    >
       <TrendFields form={form} fields={CONDITION_FIELDS} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Separates the leg chip's target from that of the sign button under it.
+  card: { gap: spacing.lg + spacing.xs },
+});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { EngineSelector } from './EngineSelector';
-import { TrendFieldError, TrendFields } from './TrendFields';
 import { Card } from '@/components/ui/Card';
 import { type EngineValues, listEnginePositions, type TrendParameter } from '@/domain/trend';
 import { getEngineFieldName, type TrendFormValues } from '@/domain/trend-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { EngineSelector } from './EngineSelector';
+import { TrendFieldError, TrendFields } from './TrendFields';
 
 type Props = {
   form: AutosavedForm<TrendFormValues>;

@@ -50,7 +50,7 @@ function EngineTable({ readings, parameters }: TableProps): ReactNode {
             align="right"
             style={styles.cell}
           >
-            {readings.length > 2 ? 'Eng' : 'Engine'} {enginePosition}
+            Engine {enginePosition}
           </AppText>
         ))}
       </View>
@@ -98,12 +98,13 @@ type Props = {
 };
 
 export function TrendEntryCard({ entry, sheet, isUnfinished, onEdit }: Props): ReactNode {
-  const { isStacked, isNarrow } = useWindowLayout();
+  const { isStacked, hasTwoColumns } = useWindowLayout();
   const title = formatReadingLeg(sheet.legs, entry[0].legId);
   const parameters = listEngineParameters(sheet.aircraft.engineKind, (key) =>
     entry.some((reading) => reading[key] !== null),
   );
-  const enginesPerTable = isStacked ? 1 : isNarrow ? 2 : entry.length;
+  const enginesPerPhoneTable = isStacked ? 1 : 2;
+  const enginesPerTable = hasTwoColumns ? entry.length : enginesPerPhoneTable;
   return (
     <Card
       title={title}
@@ -135,6 +136,6 @@ const styles = StyleSheet.create({
   conditions: { alignItems: 'flex-start', gap: spacing.sm, marginTop: -spacing.sm },
   table: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { flex: 2 },
-  cell: { flex: 1 },
+  label: { flex: 5 },
+  cell: { flex: 3 },
 });

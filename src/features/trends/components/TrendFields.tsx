@@ -11,24 +11,26 @@ import type { TrendParameter } from '@/domain/trend';
 import { toggleSign, type TrendFieldName, type TrendFormValues } from '@/domain/trend-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useWindowLayout } from '@/hooks/use-window-layout';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { typography } from '@/theme/typography';
 
 type TrendForm = AutosavedForm<TrendFormValues>;
 
 /** A parameter with the form value that holds its text. */
-export type TrendField = TrendParameter<string> & { name: TrendFieldName };
+type TrendField = TrendParameter<string> & { name: TrendFieldName };
 
 type FieldProps = { form: TrendForm; field: TrendField };
 
-/** The iOS number pads have no minus key. */
+/** Sits beside the field's label. The iOS number pads have no minus key. */
 function SignButton({ form, field }: FieldProps): ReactNode {
   const backgroundColor = useColors().tint;
+  const labelHeight = typography.captionStrong.lineHeight * useWindowLayout().fontScale;
   return (
     <Touchable
       aria-label={`Change sign of ${field.label}`}
       onPress={() => form.commitValues({ [field.name]: toggleSign(form.getValues()[field.name]) })}
-      style={styles.signTarget}
+      style={[styles.signTarget, { top: (labelHeight - sizes.touchTarget) / 2 }]}
     >
       <View style={[styles.sign, { backgroundColor }]}>
         <AppText variant="chip" color="accent">
@@ -94,10 +96,8 @@ export function TrendFields({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm },
-  // Centres the 44 pt target on the field's label.
   signTarget: {
     position: 'absolute',
-    top: -13,
     right: 0,
     alignItems: 'flex-end',
     justifyContent: 'center',

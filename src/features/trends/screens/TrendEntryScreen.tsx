@@ -1,7 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { IttCard } from '../components/IttCard';
-import { TrendConditionsCard } from '../components/TrendConditionsCard';
-import { TrendEngineCard } from '../components/TrendEngineCard';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDialogs } from '@/components/overlay/use-dialogs';
@@ -26,6 +23,9 @@ import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useAction } from '@/hooks/use-action';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
+import { IttCard } from '../components/IttCard';
+import { TrendConditionsCard } from '../components/TrendConditionsCard';
+import { TrendEngineCard } from '../components/TrendEngineCard';
 
 const TITLE = 'Trend reading';
 const CHART_POINT_LIMIT = 10;

@@ -1,6 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { DateBoundsCard } from '../components/DateBoundsCard';
-import { TrendExportSummary } from '../components/TrendExportSummary';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -23,6 +21,8 @@ import { useOpenEditor } from '@/features/use-open-editor';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { createTrendOutgoing } from '@/operations/trend-export';
 import { useAppContext } from '@/providers/app-context';
+import { DateBoundsCard } from '../components/DateBoundsCard';
+import { TrendExportSummary } from '../components/TrendExportSummary';
 
 const TITLE = 'Send trend data';
 
@@ -83,7 +83,7 @@ function TrendExport({ aircraft, drafts, scope }: Loaded & { scope: Scope }): Re
     <Banner
       key={draft.recordId}
       tone="warning"
-      message={`An unfinished reading on trip ${draft.tripNumber} is left out.`}
+      message={`Trip ${draft.tripNumber} has an unfinished reading. Only saved values are sent.`}
       action={{ label: 'Review', onPress: () => openEditor(draft) }}
     />
   ));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { TrendEntryCard } from '../components/TrendEntryCard';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,6 +12,7 @@ import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
 import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useServices } from '@/providers/app-context';
+import { TrendEntryCard } from '../components/TrendEntryCard';
 
 const TITLE = 'Trend monitoring';
 const SEND_LABEL = 'Send trend data';
