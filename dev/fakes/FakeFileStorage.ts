@@ -49,6 +49,10 @@ export class FakeFileStorage implements FileStorage {
     return fromByteArray(this.readBytes(path));
   }
 
+  async readFirstBytes(path: StoragePath, byteCount: number): Promise<Uint8Array> {
+    return this.readBytes(path).slice(0, byteCount);
+  }
+
   writeText(path: StoragePath, text: string): Promise<void> {
     return this.writeBytes(path, new Uint8Array(strToU8(text)));
   }

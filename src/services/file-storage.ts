@@ -14,6 +14,8 @@ export type FileStorage = {
   listNames(directory: StoragePath): Promise<string[]>;
   readText(path: StoragePath): Promise<string>;
   readBase64(path: StoragePath): Promise<string>;
+  /** Returns the first byteCount bytes, or fewer when the file is shorter. */
+  readFirstBytes(path: StoragePath, byteCount: number): Promise<Uint8Array>;
   writeText(path: StoragePath, text: string): Promise<void>;
   /** Moves a temporary file that another service returned into storage. */
   importFile(sourceUri: string, path: StoragePath): Promise<void>;

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStorage, StoragePath } from '../file-storage';
 
 function resolvePath(path: StoragePath): [Directory, ...string[]] {
@@ -12,7 +12,17 @@ export function getDeviceFile(path: StoragePath): File {
   return new File(...resolvePath(path));
 }
 
-function prepareDestination(path: StoragePath): File {
+export function getDeviceDirectory(path: StoragePath): Directory {
+  return new Directory(...resolvePath(path));
+}
+
+/** Gives file as a plain path, for native code that does not percent-decode a URI. */
+export function getNativePath(file: File | Directory): string {
+  return decodeURIComponent(file.uri.replace(/^file:\/\//, ''));
+}
+
+/** Creates the parent directories of path, which no native write does by itself. */
+export function prepareDestination(path: StoragePath): File {
   const file = getDeviceFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
@@ -26,11 +36,19 @@ export function createDeviceFileStorage(): FileStorage {
       return file.exists ? file.size : null;
     },
     listNames: async (path) => {
-      const directory = new Directory(...resolvePath(path));
+      const directory = getDeviceDirectory(path);
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
     readText: async (path) => getDeviceFile(path).text(),
     readBase64: async (path) => getDeviceFile(path).base64(),
+    readFirstBytes: async (path, byteCount) => {
+      const handle = getDeviceFile(path).open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
+      }
+    },
     writeText: async (path, text) => prepareDestination(path).write(text),
     importFile: async (sourceUri, path) =>
       new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
@@ -41,7 +59,7 @@ export function createDeviceFileStorage(): FileStorage {
       if (file.exists) file.delete();
     },
     deleteDirectory: async (path) => {
-      const directory = new Directory(...resolvePath(path));
+      const directory = getDeviceDirectory(path);
       if (directory.exists) directory.delete();
     },
     getFreeByteCount: async () => Paths.availableDiskSpace,
