@@ -73,7 +73,6 @@ test('new leg', async ({ page }) => {
     return fixtures.insertTripFixture(transaction, { aircraftId });
   });
   await openScreen(page, [{ name: 'Trip', params: { tripId } }]);
-  await captureScreen(page, 'legs-list-empty');
   await pressButton(page, 'Add leg');
   await captureScreen(page, 'legs-editor-new');
   await fillField(page, 'From', 'KT');
@@ -86,10 +85,19 @@ test('leg in progress', async ({ page }) => {
   const { tripId } = await findSampleTrip(page);
   await openScreen(page, [{ name: 'Trip', params: { tripId } }]);
   await captureScreen(page, 'legs-active-airborne');
-  await pressButton(page, 'On now');
-  await captureScreen(page, 'legs-active-taxi-in');
   await pressButton(page, 'Reorder legs');
   await captureScreen(page, 'legs-reorder');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'On now');
+  await page.getByRole('button', { name: 'In now' }).waitFor();
+  await captureScreen(page, 'legs-active-taxi-in');
+  await page.clock.setSystemTime('2027-01-09T00:09:00Z');
+  await pressButton(page, 'In now');
+  await page.getByText('Leg 3 · Complete').waitFor();
+  await captureScreen(page, 'legs-active-complete');
+  await pressButton(page, 'Return leg');
+  await page.getByRole('button', { name: 'Out now' }).waitFor();
+  await captureScreen(page, 'legs-active-ready');
 });
 
 test('long values', async ({ page }) => {
@@ -101,6 +109,8 @@ test('long values', async ({ page }) => {
   await captureScreen(page, 'legs-editor-long');
   await page.getByRole('button', { name: 'Delete leg' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'legs-editor-more');
+  await pressButton(page, /^Operation: /);
+  await captureScreen(page, 'legs-operation');
 });
 
 test('leg of a closed trip', async ({ page }) => {

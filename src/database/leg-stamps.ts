@@ -1,8 +1,8 @@
-import type { Transaction } from './database';
-import { getLeg, saveLeg } from './legs';
 import type { Instant } from '@/domain/dates';
 import type { Leg, LegTimeKey } from '@/domain/leg';
 import { applyStamp, revertStamp, type Stamp } from '@/domain/leg-stamp';
+import type { Transaction } from './database';
+import { getLeg, saveLeg } from './legs';
 
 /** instant is the time of the tap, which a retry keeps. */
 export async function saveStamp(

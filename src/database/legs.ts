@@ -1,10 +1,10 @@
 import uniq from 'lodash/uniq';
-import type { Reader, Transaction } from './database';
-import { deleteDraft } from './form-drafts';
-import { getDraftTrip } from './trips';
 import type { FuelUnit } from '@/domain/fuel';
 import { calculateFlightHourTenths, type Leg } from '@/domain/leg';
 import { RuleError } from '@/domain/rule-error';
+import type { Reader, Transaction } from './database';
+import { deleteDraft } from './form-drafts';
+import { getDraftTrip } from './trips';
 
 type LegKey = Pick<Leg, 'id' | 'tripId'>;
 

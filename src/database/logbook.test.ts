@@ -1,3 +1,5 @@
+import type { Leg } from '@/domain/leg';
+import { describeOmission, type LogbookFilter, type Seat } from '@/domain/logbook';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -9,8 +11,6 @@ import {
 import { openTestContext } from '../../test/test-services';
 import type { Reader } from './database';
 import { getLogbookTotals, listLogbookEntries, listOmittedLegs } from './logbook';
-import type { Leg } from '@/domain/leg';
-import { describeOmission, type LogbookFilter, type Seat } from '@/domain/logbook';
 
 const JANUARY = { firstDate: '2027-01-01', lastDate: '2027-01-31' };
 

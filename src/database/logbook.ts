@@ -1,6 +1,4 @@
 import sumBy from 'lodash/sumBy';
-import type { Reader, SqlRow } from './database';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import { roundMinutesToTenths } from '@/domain/duration';
 import type {
   LogbookEntry,
@@ -9,6 +7,8 @@ import type {
   OmittedLeg,
   Seat,
 } from '@/domain/logbook';
+import type { Reader, SqlRow } from './database';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 const LEGS_WITH_TRIPS = 'legs JOIN trips ON trips.id = legs.trip_id';
 const SEAT = "CASE :pilotId WHEN trips.pic_id THEN 'PIC' WHEN trips.sic_id THEN 'SIC' END";
@@ -76,6 +76,8 @@ export async function listOmittedLegs(
      ORDER BY ${LEG_ORDER} LIMIT ${PAGE_SIZE}`,
     {
       ...getParameters(filter),
+      // Starts the index search of a date range at the cursor.
+      ...(cursor && { firstDate: cursor.date }),
       cursorDate: cursor?.date ?? '',
       cursorSequence: cursor?.tripSequence ?? 0,
       cursorPosition: cursor?.position ?? 0,

@@ -34,7 +34,7 @@ export type LegFormValues = TypedLegTimes &
   Record<'fromAirport' | 'toAirport' | 'remarks', string>;
 
 /** Fuel and oil are in tenths. */
-export type ParsedLegForm = TypedLegTimes &
+type ParsedLegForm = TypedLegTimes &
   PickedValues &
   Record<OilField | 'fuelUplift' | 'fuelRemaining', number | null> &
   Pick<Leg, 'fromAirport' | 'toAirport' | 'remarks' | 'landings' | 'engineCycles'>;

@@ -23,13 +23,13 @@ export const TIME_FIELDS = {
  * The time for which "Next day" was chosen. It applies only while that field still holds
  * nextDayClockMinutes and is still out of order, so a corrected time never keeps the day.
  */
-export type NextDayChoice = { nextDayKey: LegTimeKey | null; nextDayClockMinutes: number | null };
+type NextDayChoice = { nextDayKey: LegTimeKey | null; nextDayClockMinutes: number | null };
 
 export const NO_NEXT_DAY: NextDayChoice = { nextDayKey: null, nextDayClockMinutes: null };
 
 export type TypedLegTimes = Record<(typeof TIME_FIELDS)[LegTimeKey], string> & NextDayChoice;
 
-export type LegTimeError = {
+type LegTimeError = {
   key: LegTimeKey;
   message: string;
   /** Set when the time may be on the next day. */

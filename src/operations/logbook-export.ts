@@ -1,6 +1,3 @@
-import type { AppContext } from './app-context';
-import { writeCsvFile } from './export-files';
-import type { Outgoing } from './outgoing';
 import type { Reader } from '@/database/database';
 import { listLogbookEntries } from '@/database/logbook';
 import { getTrip } from '@/database/trips';
@@ -10,6 +7,9 @@ import { RuleError } from '@/domain/rule-error';
 import { formatCount } from '@/domain/text';
 import { formatForeFlightCsv } from '@/reports/logbook/foreflight';
 import { formatMyFlightbookCsv } from '@/reports/logbook/myflightbook';
+import type { AppContext } from './app-context';
+import { writeCsvFile } from './export-files';
+import type { Outgoing } from './outgoing';
 
 const CSV_FORMATTERS: Record<LogbookFormat, (entries: LogbookEntry[]) => string> = {
   ForeFlight: formatForeFlightCsv,

@@ -21,7 +21,7 @@ function formatDayMark(minutes: number): string {
 export function formatLegTimeSpan(times: LegTimes): string {
   const { offMinutes, onMinutes } = times;
   if (offMinutes !== null && onMinutes !== null) {
-    const span = `${formatClockTime(offMinutes)}\u00a0–\u00a0${formatClockTime(onMinutes)}Z`;
+    const span = `${formatClockTime(offMinutes)}\u00a0– ${formatClockTime(onMinutes)}Z`;
     return span + formatDayMark(onMinutes);
   }
   const lastTime = listLegTimes(times).at(-1);

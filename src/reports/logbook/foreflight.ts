@@ -1,10 +1,10 @@
 import uniqBy from 'lodash/uniqBy';
-import { convertScaledCell, type CsvCell, formatCsv } from '../csv';
-import { AIRCRAFT_COLUMNS, type Column, FLIGHT_COLUMNS } from './foreflight-columns';
 import { formatClockTime } from '@/domain/clock-time';
 import { calculateBlockHourTenths } from '@/domain/leg';
 import { formatLogbookComments, type LogbookEntry } from '@/domain/logbook';
 import { formatCount } from '@/domain/text';
+import { convertScaledCell, type CsvCell, formatCsv } from '../csv';
+import { AIRCRAFT_COLUMNS, type Column, FLIGHT_COLUMNS } from './foreflight-columns';
 
 type Cells<Name extends string> = Partial<Record<Name, CsvCell>>;
 type FlightColumnName = (typeof FLIGHT_COLUMNS)[number]['name'];

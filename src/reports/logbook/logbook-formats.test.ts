@@ -1,8 +1,8 @@
 import zipObject from 'lodash/zipObject';
 import { parse } from 'papaparse';
+import type { LogbookEntry } from '@/domain/logbook';
 import { formatForeFlightCsv } from './foreflight';
 import { formatMyFlightbookCsv } from './myflightbook';
-import type { LogbookEntry } from '@/domain/logbook';
 
 const ENTRY: LogbookEntry = {
   tripNumber: '2027-003',

@@ -1,7 +1,7 @@
-import { convertScaledCell, type CsvCell, formatCsv } from '../csv';
 import { formatUtcTime, getUtcDate, getUtcInstant } from '@/domain/dates';
 import { calculateBlockHourTenths, type LegTimeKey, type OperationKind } from '@/domain/leg';
 import { formatLogbookComments, type LogbookEntry } from '@/domain/logbook';
+import { convertScaledCell, type CsvCell, formatCsv } from '../csv';
 
 function getBlockHours(entry: LogbookEntry): CsvCell {
   return convertScaledCell(calculateBlockHourTenths(entry), 1);

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAddReturnLeg } from '../hooks/use-add-return-leg';
-import { createDeleteLegConfirmation } from '../leg-labels';
-import { LegRow } from './LegRow';
-import { ReorderLegsSheet } from './ReorderLegsSheet';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { deleteLeg } from '@/database/legs';
@@ -20,6 +15,10 @@ import { useAction } from '@/hooks/use-action';
 import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useAppContext } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { useAddReturnLeg } from '../hooks/use-add-return-leg';
+import { createDeleteLegConfirmation } from '../leg-labels';
+import { LegRow } from './LegRow';
+import { ReorderLegsSheet } from './ReorderLegsSheet';
 
 export function DraftTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): ReactNode {
   const { id: tripId, legs } = sheet;
@@ -60,14 +59,6 @@ export function DraftTripLegs({ sheet, title }: { sheet: TripSheet; title: strin
         accessory={<Button label="Add leg" icon="add" variant="text" onPress={openNewLeg} />}
       />
       <ListGroup>
-        {legs.length === 0 && newLegDrafts.length === 0 && (
-          <ListRow
-            icon="navigate-outline"
-            title="No legs yet"
-            subtitle="Enter the route, then log each time with one tap."
-            onPress={openNewLeg}
-          />
-        )}
         {legs.map((leg, index) => (
           <SwipeRow
             key={leg.id}

@@ -42,8 +42,10 @@ function AirportField({ form, name, label }: FieldProps): ReactNode {
 }
 
 export function LegAirportsCard(props: FormProps & { recentAirports: string[] }): ReactNode {
-  const { form, recentAirports } = props;
-  const { isStacked } = useWindowLayout();
+  const { form } = props;
+  const { isStacked, isNarrow } = useWindowLayout();
+  // As many as fit on one line.
+  const recentAirports = props.recentAirports.slice(0, isNarrow ? 3 : 4);
 
   function swapAirports(): void {
     const { fromAirport, toAirport } = form.getValues();

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listDurationMetrics, listTimeMetrics } from '../leg-labels';
-import { LegRouteLine } from './LegRouteLine';
 import { Sheet } from '@/components/overlay/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +11,8 @@ import { formatShortDecimal } from '@/domain/decimal';
 import { formatFuel } from '@/domain/fuel';
 import type { Leg } from '@/domain/leg';
 import { spacing } from '@/theme/metrics';
+import { listDurationMetrics, listTimeMetrics } from '../leg-labels';
+import { LegRouteLine } from './LegRouteLine';
 
 type Props = {
   leg: Leg;

@@ -1,29 +1,48 @@
 import chunk from 'lodash/chunk';
 import { type ReactNode, useState } from 'react';
-import { FormSegmentedField } from '@/components/form/FormSegmentedField';
+import { useWatch } from 'react-hook-form';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useDialogs } from '@/components/overlay/use-dialogs';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import type { SegmentOption } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
 import type { OperationKind } from '@/domain/leg';
 import { hasExtraLegValues, type LegFormValues, OIL_FIELDS } from '@/domain/leg-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 
-const OPERATION_OPTIONS: SegmentOption<OperationKind | null>[] = [
-  { value: null, label: 'Not set' },
-  { value: 'Part 91', label: 'Part 91' },
-  { value: 'Part 135', label: 'Part 135' },
-  { value: 'Positioning', label: 'Positioning' },
-];
+const OPERATION_KINDS: (OperationKind | null)[] = ['Part 91', 'Part 135', 'Positioning', null];
+const NO_OPERATION_LABEL = 'Not set';
 
-type Props = {
-  form: AutosavedForm<LegFormValues>;
-  initialValues: LegFormValues;
-  engineCount: number;
-};
+type FormProps = { form: AutosavedForm<LegFormValues> };
+type Props = FormProps & { initialValues: LegFormValues; engineCount: number };
+
+function OperationField({ form }: FormProps): ReactNode {
+  const { showMenu } = useDialogs();
+  const selectedKind = useWatch({ control: form.control, name: 'operationKind' });
+
+  function pickOperationKind(): void {
+    showMenu({
+      title: 'Operation',
+      items: OPERATION_KINDS.map((operationKind) => ({
+        label: operationKind ?? NO_OPERATION_LABEL,
+        isSelected: operationKind === selectedKind,
+        onPress: () => form.commitValues({ operationKind }),
+      })),
+    });
+  }
+
+  return (
+    <SelectField
+      label="Operation"
+      value={selectedKind}
+      placeholder={NO_OPERATION_LABEL}
+      onPress={pickOperationKind}
+    />
+  );
+}
 
 /** Starts open when it has a value, and never closes, so it cannot hide a value or an error. */
 export function LegMoreCard({ form, initialValues, engineCount }: Props): ReactNode {
@@ -67,12 +86,7 @@ export function LegMoreCard({ form, initialValues, engineCount }: Props): ReactN
           selectTextOnFocus
         />
       </FieldRow>
-      <FormSegmentedField
-        form={form}
-        name="operationKind"
-        label="Operation"
-        options={OPERATION_OPTIONS}
-      />
+      <OperationField form={form} />
       {chunk(oilFields, 2).map((names) => (
         <FieldRow key={names[0]}>
           {names.map((name) => (

@@ -33,7 +33,6 @@ export function LegPassengersCard({ form }: { form: AutosavedForm<LegFormValues>
       title: 'Passengers',
       selectedIds: passengerIds,
       isMultiple: true,
-      clearLabel: 'No passengers',
       onChange: setPassengers,
       insertEntry: (transaction, id, name) =>
         savePassenger(transaction, { id, name, company: null, notes: null }),

@@ -4,6 +4,7 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Leg } from '@/domain/leg';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
 
@@ -28,8 +29,9 @@ function DottedLine(): ReactNode {
 }
 
 function AirportCode({ code }: { code: string | null }): ReactNode {
+  const { isNarrow, isStacked } = useWindowLayout();
   return (
-    <AppText variant="title" color={code ? 'text' : 'muted'}>
+    <AppText variant={isNarrow || isStacked ? 'metric' : 'title'} color={code ? 'text' : 'muted'}>
       {code ?? '––––'}
     </AppText>
   );

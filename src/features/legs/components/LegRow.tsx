@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { describeOverlap, formatLegTimeSpan } from '../leg-labels';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,6 +7,7 @@ import { formatMonthDay } from '@/domain/dates';
 import { formatHours } from '@/domain/duration';
 import { calculateFlightHourTenths, formatLegRoute, type Leg } from '@/domain/leg';
 import { joinDetails } from '@/domain/text';
+import { describeOverlap, formatLegTimeSpan } from '../leg-labels';
 
 type Props = {
   leg: Leg;

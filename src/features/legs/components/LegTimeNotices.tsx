@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useResolvedLegTimes } from '../hooks/use-resolved-leg-times';
-import { describeOverlap } from '../leg-labels';
 import { Banner } from '@/components/ui/Banner';
 import { MINUTES_PER_DAY } from '@/domain/clock-time';
 import { formatMonthDay, getUtcDate, getUtcInstant } from '@/domain/dates';
@@ -9,6 +7,8 @@ import { type Leg, LEG_TIME_LABELS, listOverlappingLegNumbers } from '@/domain/l
 import type { LegFormValues } from '@/domain/leg-form';
 import { NO_NEXT_DAY, TIME_FIELDS } from '@/domain/typed-leg-times';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { useResolvedLegTimes } from '../hooks/use-resolved-leg-times';
+import { describeOverlap } from '../leg-labels';
 
 type Props = { form: AutosavedForm<LegFormValues>; legId: string; tripLegs: Leg[] };
 
@@ -37,7 +37,7 @@ export function LegTimeNotices({ form, legId, tripLegs }: Props): ReactNode {
       ))}
       {nextDayKey && (
         <Banner
-          message={`${LEG_TIME_LABELS[nextDayKey]} is on the next day, ${formatMonthDay(nextDate)}.`}
+          message={`${LEG_TIME_LABELS[nextDayKey]} is after midnight, ${formatMonthDay(nextDate)}.`}
           action={{ label: 'Same day', onPress: () => form.commitValues(NO_NEXT_DAY) }}
         />
       )}

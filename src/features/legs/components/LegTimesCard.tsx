@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useResolvedLegTimes } from '../hooks/use-resolved-leg-times';
-import { BLANK_TIME, listDurationMetrics } from '../leg-labels';
-import { LegTimeNotices } from './LegTimeNotices';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +16,9 @@ import { TIME_FIELDS } from '@/domain/typed-leg-times';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { useResolvedLegTimes } from '../hooks/use-resolved-leg-times';
+import { BLANK_TIME, listDurationMetrics } from '../leg-labels';
+import { LegTimeNotices } from './LegTimeNotices';
 
 type FormProps = { form: AutosavedForm<LegFormValues> };
 type TimeProps = FormProps & { timeKey: LegTimeKey };
@@ -36,13 +36,20 @@ function DateChip({ form }: FormProps): ReactNode {
   );
 }
 
-function NextDayMark({ form, timeKey }: TimeProps): ReactNode {
+function TimeLabel({ form, timeKey }: TimeProps): ReactNode {
   const { times, nextDayKey } = useResolvedLegTimes(form);
-  if (timeKey !== nextDayKey && (times[timeKey] ?? 0) < MINUTES_PER_DAY) return null;
+  const isNextDay = timeKey === nextDayKey || (times[timeKey] ?? 0) >= MINUTES_PER_DAY;
   return (
-    <AppText variant="captionStrong" color="accent" style={styles.mark}>
-      +1
-    </AppText>
+    <View style={styles.label}>
+      <AppText variant="captionStrong" color="muted">
+        {LEG_TIME_LABELS[timeKey]}
+      </AppText>
+      {isNextDay && (
+        <AppText variant="captionStrong" color="accent">
+          +1
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -59,6 +66,7 @@ function TimeField({ form, timeKey }: TimeProps): ReactNode {
 
   return (
     <View style={isStacked || isNarrow ? styles.halfColumn : styles.quarterColumn}>
+      <TimeLabel form={form} timeKey={timeKey} />
       <FormTextField
         form={form}
         name={name}
@@ -67,10 +75,10 @@ function TimeField({ form, timeKey }: TimeProps): ReactNode {
         placeholder={BLANK_TIME}
         keyboardType="number-pad"
         selectTextOnFocus
+        isLabelHidden
         isErrorHidden
         onBlur={normalizeText}
       />
-      <NextDayMark form={form} timeKey={timeKey} />
     </View>
   );
 }
@@ -99,5 +107,5 @@ const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   quarterColumn: { flexGrow: 1, flexBasis: '20%', minWidth: 0 },
   halfColumn: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
-  mark: { position: 'absolute', top: 0, right: spacing.xs, fontWeight: '800' },
+  label: { flexDirection: 'row', gap: spacing.xs, marginBottom: 6 },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatLegTimeSpan } from '../leg-labels';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +14,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDatabase } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { formatLegTimeSpan } from '../leg-labels';
 
 type Props = { tripId: string; onClose(): void };
 

@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { DraftTripLegs } from './DraftTripLegs';
-import { LegDetailsSheet } from './LegDetailsSheet';
-import { LegRow } from './LegRow';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -9,6 +6,9 @@ import { formatHours } from '@/domain/duration';
 import { calculateLegTotals, type Leg } from '@/domain/leg';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
+import { DraftTripLegs } from './DraftTripLegs';
+import { LegDetailsSheet } from './LegDetailsSheet';
+import { LegRow } from './LegRow';
 
 function ClosedTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): ReactNode {
   const presentOverlay = usePresentOverlay();

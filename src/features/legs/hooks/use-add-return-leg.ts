@@ -1,9 +1,9 @@
-import { useDoubleTapGuard } from './use-double-tap-guard';
 import { deleteLeg, saveLeg } from '@/database/legs';
 import { createReturnLeg, formatLegRoute, type Leg } from '@/domain/leg';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 /** Returns a function that stores the reverse of a leg, and offers Undo. */
 export function useAddReturnLeg(): (previousLeg: Leg) => void {

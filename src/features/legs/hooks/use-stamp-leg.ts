@@ -1,4 +1,3 @@
-import { useDoubleTapGuard } from './use-double-tap-guard';
 import { saveStamp, undoStamp } from '@/database/leg-stamps';
 import { formatUtcTime, type Instant } from '@/domain/dates';
 import { LEG_TIME_LABELS } from '@/domain/leg';
@@ -6,6 +5,7 @@ import type { ActiveLeg, Stamp } from '@/domain/leg-stamp';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 /** Returns a function that sets the next time of a leg to now, and offers Undo. */
 export function useStampLeg(): (activeLeg: ActiveLeg) => void {

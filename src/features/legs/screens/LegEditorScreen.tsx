@@ -1,10 +1,4 @@
 import type { ReactNode } from 'react';
-import { LegAirportsCard } from '../components/LegAirportsCard';
-import { LegFuelCard } from '../components/LegFuelCard';
-import { LegMoreCard } from '../components/LegMoreCard';
-import { LegPassengersCard } from '../components/LegPassengersCard';
-import { LegTimesCard } from '../components/LegTimesCard';
-import { createDeleteLegConfirmation } from '../leg-labels';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -31,8 +25,12 @@ import { useAction } from '@/hooks/use-action';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
 import type { Services } from '@/services/services';
-
-const SUGGESTED_AIRPORT_COUNT = 4;
+import { LegAirportsCard } from '../components/LegAirportsCard';
+import { LegFuelCard } from '../components/LegFuelCard';
+import { LegMoreCard } from '../components/LegMoreCard';
+import { LegPassengersCard } from '../components/LegPassengersCard';
+import { LegTimesCard } from '../components/LegTimesCard';
+import { createDeleteLegConfirmation } from '../leg-labels';
 
 type LoadedLeg = {
   values: LegFormValues;
@@ -61,9 +59,7 @@ async function loadLeg(
     legNumber: (storedLeg ? tripLegs.indexOf(storedLeg) : tripLegs.length) + 1,
     tripLegs,
     engineCount: (await getAircraft(reader, trip.aircraftId)).engineCount,
-    recentAirports: (await listRecentAirports(reader))
-      .filter((code) => code !== leg.fromAirport)
-      .slice(0, SUGGESTED_AIRPORT_COUNT),
+    recentAirports: (await listRecentAirports(reader)).filter((code) => code !== leg.fromAirport),
   };
 }
 

@@ -6,6 +6,7 @@ import { MetricRow } from '@/components/ui/MetricRow';
 import { formatDecimal } from '@/domain/decimal';
 import { formatOptionalHours } from '@/domain/duration';
 import type { LogbookTotals } from '@/domain/logbook';
+import { formatCount } from '@/domain/text';
 
 function describeTotals(totals: LogbookTotals | undefined): string {
   if (!totals || totals.legCount > 0) return 'Block time, Out to In, by your seat on each trip.';
@@ -28,6 +29,11 @@ export function LogbookTotalsCard({ totals }: { totals: LogbookTotals | undefine
       <AppText variant="caption" color="muted" align="center">
         {describeTotals(totals)}
       </AppText>
+      {totals && totals.legCount > 0 && totals.omittedLegCount > 0 && (
+        <AppText variant="captionStrong" color="warning" align="center">
+          {`Leaves out ${formatCount(totals.omittedLegCount, 'leg')}, listed below.`}
+        </AppText>
+      )}
     </Card>
   );
 }

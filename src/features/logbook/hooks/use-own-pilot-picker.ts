@@ -1,9 +1,9 @@
+import { savePilot } from '@/database/people';
 import { updateSettings } from '@/database/settings';
 import { useLibraryPicker } from '@/features/library/hooks/use-library-picker';
 import { useAction } from '@/hooks/use-action';
 import { useSettings } from '@/hooks/use-settings';
 import { useDatabase } from '@/providers/app-context';
-import { savePilot } from '@/database/people';
 
 /** Returns a function that asks which pilot is "me", and stores the answer in the settings. */
 export function useOwnPilotPicker(): () => void {

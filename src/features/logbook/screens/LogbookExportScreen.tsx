@@ -1,9 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { LogbookRangeFields } from '../components/LogbookRangeFields';
-import { LogbookTotalsCard } from '../components/LogbookTotalsCard';
-import { OmittedLegRow } from '../components/OmittedLegRow';
-import { UnfinishedLegs } from '../components/UnfinishedLegs';
-import { useOwnPilotPicker } from '../hooks/use-own-pilot-picker';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -23,7 +18,6 @@ import {
   type LogbookFormat,
   type OmittedLeg,
 } from '@/domain/logbook';
-import { formatCount } from '@/domain/text';
 import { SendButtons } from '@/features/export/components/SendButtons';
 import { useLibraryEntry } from '@/features/library/hooks/use-library-entry';
 import type { ScreenProps } from '@/features/routes';
@@ -32,6 +26,11 @@ import { usePagedQuery } from '@/hooks/use-paged-query';
 import { useSettings } from '@/hooks/use-settings';
 import { createLogbookOutgoing } from '@/operations/logbook-export';
 import { useAppContext } from '@/providers/app-context';
+import { LogbookRangeFields } from '../components/LogbookRangeFields';
+import { LogbookTotalsCard } from '../components/LogbookTotalsCard';
+import { OmittedLegRow } from '../components/OmittedLegRow';
+import { UnfinishedLegs } from '../components/UnfinishedLegs';
+import { useOwnPilotPicker } from '../hooks/use-own-pilot-picker';
 
 const TITLE = 'Logbook export';
 
@@ -91,7 +90,7 @@ function LogbookExport({ pilotId, tripId }: Props): ReactNode {
       </Card>
       {totals && totals.omittedLegCount > 0 && (
         <AppText role="heading" variant="sectionLabel" color="muted">
-          {formatCount(totals.omittedLegCount, 'leg')} left out
+          Left out
         </AppText>
       )}
     </>
