@@ -1,6 +1,6 @@
-import { addMonths } from 'date-fns/addMonths';
 import type { Plan, PlanProduct, SubscriptionStatus } from '@/domain/entitlement';
 import { BillingError, type BillingFailure, type BillingService } from '@/services/billing';
+import { addMonths } from 'date-fns/addMonths';
 
 const PRODUCTS: PlanProduct[] = [
   { plan: 'annual', displayPrice: '$79.99', price: 79.99 },

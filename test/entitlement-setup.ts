@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import type { Transaction } from '@/database/database';
 import { insertAircraftFixture, insertTripFixture } from '../dev/fixtures';
 import { settleApp } from './render-app';
-import type { Transaction } from '@/database/database';
 
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 

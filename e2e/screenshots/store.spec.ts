@@ -33,6 +33,7 @@ test('welcome and Settings', async ({ page }) => {
   await pressButton(page, /^Privacy/);
   await captureScreen(page, 'store-privacy');
   await pressButton(page, 'Back');
+  await page.getByText('Tailsheet 1.0.0').scrollIntoViewIfNeeded();
   await captureScreen(page, 'store-settings-end');
   await pressButton(page, 'Terms');
   await captureScreen(page, 'store-terms');

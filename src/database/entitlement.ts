@@ -1,6 +1,6 @@
-import type { Reader, SqlRow, Transaction } from './database';
 import type { Instant } from '@/domain/dates';
 import type { Entitlement, SubscriptionStatus } from '@/domain/entitlement';
+import type { Reader, SqlRow, Transaction } from './database';
 
 export function recordFirstLaunch(transaction: Transaction): Promise<void> {
   return transaction.run(

@@ -1,7 +1,7 @@
-import { openTestContext } from '../../test/test-services';
-import { createCrashLogOutgoing, readCrashLog, recordError } from './crash-log';
 import { updateSettings } from '@/database/settings';
 import { RuleError } from '@/domain/rule-error';
+import { openTestContext } from '../../test/test-services';
+import { createCrashLogOutgoing, readCrashLog, recordError } from './crash-log';
 
 async function openLoggingContext() {
   const context = await openTestContext();

@@ -1,6 +1,3 @@
-import type { AppContext } from './app-context';
-import { createExportPath } from './export-files';
-import type { Outgoing } from './outgoing';
 import { getSettings } from '@/database/settings';
 import {
   CRASH_ENTRY_LIMIT,
@@ -10,6 +7,9 @@ import {
 } from '@/domain/crash-entry';
 import { RuleError } from '@/domain/rule-error';
 import type { Services } from '@/services/services';
+import type { AppContext } from './app-context';
+import { createExportPath } from './export-files';
+import type { Outgoing } from './outgoing';
 
 /** A file, not a table, so that a failed database write can be logged. */
 const CRASH_LOG_PATH = 'documents/crash-log.json';

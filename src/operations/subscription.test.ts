@@ -1,9 +1,9 @@
-import { insertAircraftFixture, insertTripFixture } from '../../dev/fixtures';
-import { openTestContext, TEST_NOW, type TestContext } from '../../test/test-services';
-import { getAccess, purchasePlan, refreshEntitlement, restorePurchases } from './subscription';
 import { getEntitlement } from '@/database/entitlement';
 import { deleteTrip } from '@/database/trips';
 import type { SubscriptionStatus } from '@/domain/entitlement';
+import { insertAircraftFixture, insertTripFixture } from '../../dev/fixtures';
+import { openTestContext, TEST_NOW, type TestContext } from '../../test/test-services';
+import { getAccess, purchasePlan, refreshEntitlement, restorePurchases } from './subscription';
 
 const ACTIVE_STATUS: SubscriptionStatus = { active: true, plan: 'annual', expiresAt: null };
 const INACTIVE_STATUS: SubscriptionStatus = { active: false, plan: null, expiresAt: null };

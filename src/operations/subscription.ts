@@ -1,5 +1,3 @@
-import type { AppContext } from './app-context';
-import { recordError } from './crash-log';
 import { getEntitlement, saveSubscriptionStatus } from '@/database/entitlement';
 import {
   type Access,
@@ -8,6 +6,8 @@ import {
   type SubscriptionStatus,
 } from '@/domain/entitlement';
 import { BillingError, type BillingFailure, type BillingService } from '@/services/billing';
+import type { AppContext } from './app-context';
+import { recordError } from './crash-log';
 
 const STATUS_TIMEOUT_MS = 8000;
 

@@ -1,6 +1,6 @@
+import { type Plan, type PlanProduct, PLANS, type SubscriptionStatus } from '@/domain/entitlement';
 import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
 import { BillingError, type BillingService } from './billing';
-import { type Plan, type PlanProduct, PLANS, type SubscriptionStatus } from '@/domain/entitlement';
 
 /** One product per plan: a restored Android purchase names its product, but not its base plan. */
 const PRODUCT_IDS: Record<Plan, string> = {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { saveSubscriptionStatus } from '@/database/entitlement';
 import { enterForeground, insertTrialUsage, MS_PER_DAY } from '../entitlement-setup';
 import { renderApp } from '../render-app';
 import { pressButton, pressRadio } from '../user-actions';
-import { saveSubscriptionStatus } from '@/database/entitlement';
 
 function renderTrial(elapsedDayCount: number, tripCount: number) {
   return renderApp({
@@ -62,7 +62,7 @@ it('AC-11 creates a trip offline with a subscription checked 2 days ago', async 
   const app = await renderSubscriber(2, 'offline');
   await pressButton('New trip');
   await pressButton(/^Aircraft/);
-  await pressRadio(/N452TS/);
+  await pressRadio(/N482TS/);
   expect(await app.read((reader) => reader.getAll('SELECT id FROM trips'))).toHaveLength(6);
 });
 

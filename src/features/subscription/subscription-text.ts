@@ -1,4 +1,3 @@
-import { STORE } from './store-details';
 import {
   type BlockReason,
   OFFLINE_DAY_LIMIT,
@@ -9,6 +8,7 @@ import {
 import { formatCount } from '@/domain/text';
 import type { StoreOutcome } from '@/operations/subscription';
 import type { Tone } from '@/theme/colors';
+import { STORE } from './store-details';
 
 export type StoreRequest = 'purchase' | 'restore';
 export type StoreNotice = { tone: Tone; message: string };
@@ -63,7 +63,7 @@ export function describeStoreOutcome(request: StoreRequest, outcome: StoreOutcom
     case 'pending':
       return {
         tone: 'warning',
-        message: `Your purchase is pending. It starts once ${STORE.name} confirms it; don't buy it again.`,
+        message: `Your purchase is pending. Your subscription starts once ${STORE.name} confirms it.`,
       };
     case 'refused':
       return {

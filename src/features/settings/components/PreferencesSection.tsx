@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUpdateSettings } from '../hooks/use-update-settings';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -14,6 +13,7 @@ import type { Appearance } from '@/domain/settings';
 import { useCurrencyPicker } from '@/features/expenses/hooks/use-currency-picker';
 import { useSettings } from '@/hooks/use-settings';
 import { spacing } from '@/theme/metrics';
+import { useUpdateSettings } from '../hooks/use-update-settings';
 
 const APPEARANCE_OPTIONS: SegmentOption<Appearance>[] = [
   { value: 'system', label: 'System' },

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUpdateSettings } from '../hooks/use-update-settings';
-import { AppMark } from './AppMark';
-import { type Topic, TopicList } from './TopicList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +8,9 @@ import { TRIAL_DAY_LIMIT, TRIAL_TRIP_LIMIT } from '@/domain/entitlement';
 import { useSettings } from '@/hooks/use-settings';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { useUpdateSettings } from '../hooks/use-update-settings';
+import { AppMark } from './AppMark';
+import { type Topic, TopicList } from './TopicList';
 
 const TOPICS: Topic[] = [
   {

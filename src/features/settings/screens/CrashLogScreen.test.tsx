@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../../../test/render-app';
-import { pressButton } from '../../../../test/user-actions';
 import { updateSettings } from '@/database/settings';
 import { readCrashLog, recordError } from '@/operations/crash-log';
+import { renderApp } from '../../../../test/render-app';
+import { pressButton } from '../../../../test/user-actions';
 
 function renderCrashLog(error?: Error) {
   return renderApp({
@@ -21,6 +21,14 @@ it('offers to turn crash reports on, since they are off by default', async () =>
 it('lists a logged error', async () => {
   await renderCrashLog(new RangeError('Failure'));
   expect(await screen.findByText('RangeError')).toBeOnTheScreen();
+});
+
+it('sends the log as an attachment', async () => {
+  const { services } = await renderCrashLog(new RangeError('Failure'));
+  await pressButton('Send by e-mail');
+  await waitFor(() =>
+    expect(services.messaging.messages).toMatchObject([{ files: [{ mimeType: 'text/plain' }] }]),
+  );
 });
 
 it('clears the log after a confirmation', async () => {

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCrashLog } from '../hooks/use-crash-log';
-import { useUpdateSettings } from '../hooks/use-update-settings';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -18,6 +16,8 @@ import { useAction } from '@/hooks/use-action';
 import { useSettings } from '@/hooks/use-settings';
 import { clearCrashLog, createCrashLogOutgoing } from '@/operations/crash-log';
 import { useServices } from '@/providers/app-context';
+import { useCrashLog } from '../hooks/use-crash-log';
+import { useUpdateSettings } from '../hooks/use-update-settings';
 
 function EmptyCrashLog(): ReactNode {
   const { isCrashLogEnabled } = useSettings();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { type Topic, TopicList } from '../components/TopicList';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { STORE } from '@/features/subscription/store-details';
+import { type Topic, TopicList } from '../components/TopicList';
 
 const ANDROID_BACKUP_TOPIC: Topic = {
   icon: 'cloud-offline-outline',

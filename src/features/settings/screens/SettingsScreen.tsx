@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { PreferencesSection } from '../components/PreferencesSection';
-import { useUpdateSettings } from '../hooks/use-update-settings';
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -13,6 +11,8 @@ import { useAppNavigation } from '@/features/routes';
 import { SubscriptionSection } from '@/features/subscription/components/SubscriptionSection';
 import { useSettings } from '@/hooks/use-settings';
 import { useServices } from '@/providers/app-context';
+import { PreferencesSection } from '../components/PreferencesSection';
+import { useUpdateSettings } from '../hooks/use-update-settings';
 
 function RecordsSection(): ReactNode {
   const navigation = useAppNavigation();
@@ -49,7 +49,7 @@ function PrivacySection(): ReactNode {
         <SwitchRow
           icon="bug-outline"
           title="Crash reports"
-          subtitle="Kept on this device, never uploaded"
+          subtitle="Never uploaded"
           value={isCrashLogEnabled}
           onChange={(value) => updateSettings({ isCrashLogEnabled: value })}
         />

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { type Topic, TopicList } from '../components/TopicList';
-import { useOpenUrl } from '../hooks/use-open-url';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -8,6 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { OFFLINE_DAY_LIMIT, TRIAL_DAY_LIMIT, TRIAL_TRIP_LIMIT } from '@/domain/entitlement';
 import { STORE } from '@/features/subscription/store-details';
+import { type Topic, TopicList } from '../components/TopicList';
+import { useOpenUrl } from '../hooks/use-open-url';
 
 const TOPICS: Topic[] = [
   {

@@ -1,11 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useProducts } from '../hooks/use-products';
-import { useStoreRequests } from '../hooks/use-store-requests';
-import { STORE } from '../store-details';
-import { PLAN_PERIODS } from '../subscription-text';
-import { PlanOptions } from './PlanOptions';
-import { StoreNoticeBanner } from './StoreNoticeBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +9,12 @@ import { refreshEntitlement } from '@/operations/subscription';
 import { useAppContext } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { useProducts } from '../hooks/use-products';
+import { useStoreRequests } from '../hooks/use-store-requests';
+import { STORE } from '../store-details';
+import { PLAN_PERIODS } from '../subscription-text';
+import { PlanOptions } from './PlanOptions';
+import { StoreNoticeBanner } from './StoreNoticeBanner';
 
 function PricesLoading(): ReactNode {
   return (
@@ -34,7 +34,7 @@ function StoreUnreachable(): ReactNode {
           {`Can't reach ${STORE.name}`}
         </AppText>
         <AppText variant="caption" color="muted" align="center">
-          Go online and try again. Your existing trips all work offline.
+          Your existing trips still work offline.
         </AppText>
       </View>
     </Card>
@@ -45,7 +45,7 @@ function StoreUnreachable(): ReactNode {
 export function PaywallOffer(): ReactNode {
   const context = useAppContext();
   const productsQuery = useProducts();
-  const { purchase, restore, pendingRequest, notice } = useStoreRequests();
+  const { purchase, restore, runningRequest, outcome, notice } = useStoreRequests();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
   const products = productsQuery.data ?? [];
   const product = products.find(({ plan }) => plan === selectedPlan) ?? products[0];
@@ -62,7 +62,7 @@ export function PaywallOffer(): ReactNode {
         <PlanOptions
           products={products}
           selectedPlan={product.plan}
-          isDisabled={pendingRequest !== null}
+          isDisabled={runningRequest !== null}
           onSelect={setSelectedPlan}
         />
       )}
@@ -73,22 +73,22 @@ export function PaywallOffer(): ReactNode {
           <Button label="Try again" onPress={retryConnection} />
         ) : (
           <Button
-            label={pendingRequest === 'purchase' ? 'Purchasing…' : 'Subscribe'}
-            isBusy={pendingRequest === 'purchase'}
-            isDisabled={!product || pendingRequest === 'restore'}
+            label={runningRequest === 'purchase' ? 'Purchasing…' : 'Subscribe'}
+            isBusy={runningRequest === 'purchase'}
+            isDisabled={!product || runningRequest === 'restore' || outcome === 'pending'}
             onPress={() => product && purchase(product.plan)}
           />
         )}
         <Button
           label="Restore purchases"
           variant="text"
-          isBusy={pendingRequest === 'restore'}
-          isDisabled={pendingRequest === 'purchase'}
+          isBusy={runningRequest === 'restore'}
+          isDisabled={runningRequest === 'purchase'}
           onPress={restore}
         />
         {product && (
           <AppText variant="caption" color="muted" align="center">
-            {`Renews at ${product.displayPrice} a ${PLAN_PERIODS[product.plan]} on your ${STORE.accountName} until you cancel, at least 24 hours before it renews.`}
+            {`Renews at ${product.displayPrice} a ${PLAN_PERIODS[product.plan]} on your ${STORE.accountName} unless you cancel at least 24 hours ahead.`}
           </AppText>
         )}
       </View>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BLOCK_TEXTS, formatTrialRemainder } from '../subscription-text';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Access } from '@/domain/entitlement';
 import { AppMark } from '@/features/settings/components/AppMark';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { BLOCK_TEXTS, formatTrialRemainder } from '../subscription-text';
 
 const BENEFITS = [
   'Unlimited trip sheets',
@@ -23,12 +23,12 @@ function describeAccess(access: Access): string {
 
 /** Why the Paywall opened, and what a subscription includes. */
 export function PaywallPitch({ access }: { access: Access }): ReactNode {
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isStacked } = useWindowLayout();
   const isUnconfirmed = access.kind === 'blocked' && access.reason === 'subscriptionUnconfirmed';
   return (
     <View style={styles.pitch}>
       <AppMark size={isNarrow ? 52 : 72} />
-      <AppText role="heading" variant={isNarrow ? 'metric' : 'title'} align="center">
+      <AppText role="heading" variant={isNarrow || isStacked ? 'metric' : 'title'} align="center">
         {isUnconfirmed ? 'Confirm your subscription' : 'Keep the paperwork off your layover'}
       </AppText>
       <AppText color="muted" align="center">

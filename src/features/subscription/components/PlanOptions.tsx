@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PLAN_NAMES, PLAN_PERIODS } from '../subscription-text';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,6 +7,7 @@ import { calculateAnnualSavingPercent, type Plan, type PlanProduct } from '@/dom
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { PLAN_NAMES, PLAN_PERIODS } from '../subscription-text';
 
 type OptionProps = {
   product: PlanProduct;
@@ -46,7 +46,7 @@ function PlanOption({ product, note, isSelected, isDisabled, onPress }: OptionPr
           </AppText>
         </View>
         <View style={!isStacked && styles.price}>
-          <AppText variant="heading" isTabular>
+          <AppText variant="heading" align={isStacked ? 'left' : 'right'}>
             {displayPrice}
           </AppText>
           <AppText variant="caption" color="muted">

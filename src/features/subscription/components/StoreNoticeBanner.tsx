@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { StoreNotice } from '../subscription-text';
 import { Banner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { StoreNotice } from '../subscription-text';
 
 export function StoreNoticeBanner({ notice }: { notice: StoreNotice | null }): ReactNode {
   // Banner announces the danger tone itself.

@@ -1,10 +1,4 @@
 import type { ReactNode } from 'react';
-import { useAccess } from '../hooks/use-access';
-import { useStatusCheck } from '../hooks/use-entitlement-refresh';
-import { useStoreRequests } from '../hooks/use-store-requests';
-import { STORE } from '../store-details';
-import { BLOCK_TEXTS, PLAN_NAMES } from '../subscription-text';
-import { StoreNoticeBanner } from './StoreNoticeBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,10 +7,17 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadState } from '@/components/ui/LoadState';
 import { MetricRow } from '@/components/ui/MetricRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { formatDate, getLocalDate } from '@/domain/dates';
 import { type Access, TRIAL_TRIP_LIMIT } from '@/domain/entitlement';
 import { useAppNavigation } from '@/features/routes';
 import { useOpenUrl } from '@/features/settings/hooks/use-open-url';
+import { useAccess } from '../hooks/use-access';
+import { useStatusCheck } from '../hooks/use-entitlement-refresh';
+import { useStoreRequests } from '../hooks/use-store-requests';
+import { STORE } from '../store-details';
+import { BLOCK_TEXTS, PLAN_NAMES } from '../subscription-text';
+import { StoreNoticeBanner } from './StoreNoticeBanner';
 
 function StatusCard({ access }: { access: Access }): ReactNode {
   const navigation = useAppNavigation();
@@ -35,8 +36,8 @@ function StatusCard({ access }: { access: Access }): ReactNode {
       >
         <AppText color="muted">
           {paidUntil === null
-            ? `Unlimited trip sheets, billed through ${STORE.name}.`
-            : `Unlimited trip sheets, paid through ${formatDate(getLocalDate(paidUntil))}.`}
+            ? `Unlimited trip sheets.\nBilled through ${STORE.name}.`
+            : `Unlimited trip sheets.\nPaid through ${formatDate(getLocalDate(paidUntil))}.`}
         </AppText>
       </Card>
     );
@@ -70,11 +71,12 @@ function StatusCard({ access }: { access: Access }): ReactNode {
 /** The trial or subscription status in Settings, with the store's actions. */
 export function SubscriptionSection(): ReactNode {
   const accessQuery = useAccess();
-  const { restore, pendingRequest, notice } = useStoreRequests();
+  const { restore, runningRequest, notice } = useStoreRequests();
   const openUrl = useOpenUrl();
   useStatusCheck();
   return (
     <>
+      <SectionHeader title="Subscription" />
       {accessQuery.data ? (
         <StatusCard access={accessQuery.data} />
       ) : (
@@ -83,8 +85,8 @@ export function SubscriptionSection(): ReactNode {
       <ListGroup>
         <ListRow
           icon="refresh-outline"
-          title={pendingRequest ? 'Restoring…' : 'Restore purchases'}
-          aria-busy={pendingRequest !== null}
+          title={runningRequest ? 'Restoring…' : 'Restore purchases'}
+          aria-busy={runningRequest !== null}
           hasChevron={false}
           onPress={restore}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { Chip } from '@/components/ui/Chip';
 import { useAccess } from '../hooks/use-access';
 import { BLOCK_TEXTS, formatTrialRemainder } from '../subscription-text';
-import { Chip } from '@/components/ui/Chip';
 
 /** "Trial · 30 days, 5 trips left". Null for a subscriber. */
 export function TrialChip(): ReactNode {

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { ACCESS_QUERY_KEY } from './use-access';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { refreshEntitlement } from '@/operations/subscription';
 import { useAppContext } from '@/providers/app-context';
+import { ACCESS_QUERY_KEY } from './use-access';
 
 /** Checks the subscription whenever the calling screen is shown; outside a screen, on mount. */
 export function useStatusCheck(): void {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getEntitlement } from '@/database/entitlement';
 import type { FakeBilling } from '../../../../dev/FakeBilling';
 import { enterForeground, insertTrialUsage } from '../../../../test/entitlement-setup';
 import { renderApp } from '../../../../test/render-app';
 import { pressButton, pressRadio } from '../../../../test/user-actions';
-import { getEntitlement } from '@/database/entitlement';
 
 function renderPaywall(billingState: Partial<FakeBilling> = {}) {
   return renderApp({
@@ -87,6 +87,13 @@ it.each([
   await renderPaywall({ purchaseOutcome });
   await pressSubscribe();
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('disables Subscribe while a purchase is pending', async () => {
+  await renderPaywall({ purchaseOutcome: 'pending' });
+  await pressSubscribe();
+  await screen.findByText(/Your purchase is pending/);
+  expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeDisabled();
 });
 
 it('continues once a pending purchase is approved', async () => {

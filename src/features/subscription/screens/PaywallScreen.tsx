@@ -1,9 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PaywallOffer } from '../components/PaywallOffer';
-import { PaywallPitch } from '../components/PaywallPitch';
-import { useAccess } from '../hooks/use-access';
-import { useStatusCheck } from '../hooks/use-entitlement-refresh';
 import { AppText } from '@/components/ui/AppText';
 import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +12,10 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useServices } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
 import { sizes, spacing } from '@/theme/metrics';
+import { PaywallOffer } from '../components/PaywallOffer';
+import { PaywallPitch } from '../components/PaywallPitch';
+import { useAccess } from '../hooks/use-access';
+import { useStatusCheck } from '../hooks/use-entitlement-refresh';
 
 const LEGAL_ROUTES = ['Terms', 'Privacy'] as const;
 
