@@ -138,7 +138,7 @@ function addCameraPhotos(page: Page, kind: 'expense' | 'squawk', ownerIds: strin
       graphics.font = 'bold 90px sans-serif';
       for (const [index, id] of ownerIds.entries()) {
         graphics.putImageData(pixels, 0, 0);
-        graphics.fillText(String(index + 1), 40, 1540);
+        graphics.fillText(`${kind} ${index + 1}`, 40, 1540);
         const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
         const image = { uri: URL.createObjectURL(blob), width, height };
         await preview.savePhoto(context, { kind, id }, image);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { type Page, test } from '@playwright/test';
-import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { extractText, getDocumentProxy } from 'unpdf';
 import { pressButton } from './preview';
 
 /** Opens the mail composer and reads its PDF, which stays in the test's output directory. */
@@ -12,13 +12,10 @@ export async function readSentPdf(page: Page) {
   const path = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(path);
 
-  const pdf = await getDocumentProxy(new Uint8Array(await readFile(path)));
-  const { OPS } = await getResolvedPDFJS();
-  let imageCount = 0;
-  for (let number = 1; number <= pdf.numPages; number += 1) {
-    const { fnArray } = await (await pdf.getPage(number)).getOperatorList();
-    imageCount += fnArray.filter((operator) => operator === OPS.paintImageXObject).length;
-  }
+  const bytes = await readFile(path);
+  // Chromium stores each distinct JPEG once, under this filter name.
+  const imageCount = bytes.toString('latin1').split('/DCTDecode').length - 1;
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const pageTexts = (await extractText(pdf)).text.map((text) => text.replace(/\s+/g, ' '));
   const size = (await pdf.getPage(1)).view.slice(2).map(Math.round);
   return { pageTexts, text: pageTexts.join(' '), imageCount, size };

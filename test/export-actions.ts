@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { getTripSheet } from '@/database/trip-sheet';
 import { insertExpenseFixture, insertTrendEntryFixture } from '../dev/fixtures';
 import { renderApp } from './render-app';
 import { insertClosedTripFixture, savePhotoFixture } from './report-fixtures';
 import type { TestContext, TestServices } from './test-services';
 import { pressButton } from './user-actions';
-import { getTripSheet } from '@/database/trip-sheet';
 
 type Options = {
   configure?(services: TestServices): void;

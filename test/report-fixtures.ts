@@ -1,10 +1,3 @@
-import {
-  closeTripFixture,
-  insertAircraftFixture,
-  insertLegFixture,
-  insertTripFixture,
-} from '../dev/fixtures';
-import type { TestContext } from './test-services';
 import type { Transaction } from '@/database/database';
 import type { AircraftDetails } from '@/domain/aircraft';
 import type { Counter } from '@/domain/counters';
@@ -12,6 +5,13 @@ import type { Leg } from '@/domain/leg';
 import type { PhotoOwner } from '@/domain/photo';
 import { getPhotoPath } from '@/operations/photo-paths';
 import { savePhoto } from '@/operations/save-photo';
+import {
+  closeTripFixture,
+  insertAircraftFixture,
+  insertLegFixture,
+  insertTripFixture,
+} from '../dev/fixtures';
+import type { TestContext } from './test-services';
 
 export type ClosedTripOptions = {
   aircraft?: Partial<AircraftDetails & { counters: Counter[] }>;

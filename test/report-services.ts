@@ -1,5 +1,4 @@
 import { createElement } from 'react';
-import type { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
 import type { ShareChannel } from '@/domain/share-event';
 import type { StoragePath } from '@/services/file-storage';
 import {
@@ -11,6 +10,7 @@ import {
 } from '@/services/messaging';
 import type { PageLayout, Printer } from '@/services/printer';
 import type { ReportPreviewProps } from '@/services/report-preview';
+import type { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
 
 type TestPlatform = 'ios' | 'android';
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import type { ReportPreviewProps } from '@/services/report-preview';
+import type { ReactNode } from 'react';
 
 export function BrowserReportPreview(props: ReportPreviewProps): ReactNode {
   const { html, documentWidth, width, height } = props;

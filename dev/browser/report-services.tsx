@@ -1,10 +1,10 @@
+import { type Attachment, getAttachmentName, type MessagingService } from '@/services/messaging';
+import type { Printer } from '@/services/printer';
+import type { Services } from '@/services/services';
 import type { ReactNode } from 'react';
 import type { FakeFileStorage } from '../fakes/FakeFileStorage';
 import { BrowserComposer, type ComposerContent, presentComposer } from './BrowserComposer';
 import { BrowserReportPreview } from './BrowserReportPreview';
-import { type Attachment, getAttachmentName, type MessagingService } from '@/services/messaging';
-import type { Printer } from '@/services/printer';
-import type { Services } from '@/services/services';
 
 /** Reports results as an iPhone does: the composers know, and the share sheet does not. */
 function createBrowserMessaging(storage: FakeFileStorage): MessagingService {

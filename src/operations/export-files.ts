@@ -1,7 +1,7 @@
 import deburr from 'lodash/deburr';
-import type { OutgoingFile } from './outgoing';
 import type { StoragePath } from '@/services/file-storage';
 import type { Services } from '@/services/services';
+import type { OutgoingFile } from './outgoing';
 
 const EXPORT_DIRECTORY = 'cache/exports';
 const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;

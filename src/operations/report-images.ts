@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy';
+import type { Photo } from '@/domain/photo';
+import type { StoragePath } from '@/services/file-storage';
+import type { Services } from '@/services/services';
 import type { AppContext } from './app-context';
 import { recordError } from './crash-log';
 import { createExportPath } from './export-files';
 import { getPhotoPath } from './photo-paths';
-import type { Photo } from '@/domain/photo';
-import type { StoragePath } from '@/services/file-storage';
-import type { Services } from '@/services/services';
 
 /** For all images together. It keeps the HTML under 16 MB, which a phone's WebView can print. */
 const MAX_BASE64_LENGTH = 14_000_000;

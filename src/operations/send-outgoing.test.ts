@@ -1,11 +1,11 @@
+import { getTripSheet } from '@/database/trip-sheet';
+import type { ShareChannel } from '@/domain/share-event';
+import { isChangedSinceSent } from '@/domain/trip';
 import { insertExpenseFixture } from '../../dev/fixtures';
 import { insertClosedTripFixture } from '../../test/report-fixtures';
 import { createTestServices, openTestContext, type TestPlatform } from '../../test/test-services';
 import { resumePendingSend, sendOutgoing, type SendPrompts } from './send-outgoing';
 import { createTripOutgoing, writeTripCsv, writeTripPdf } from './trip-export';
-import { getTripSheet } from '@/database/trip-sheet';
-import type { ShareChannel } from '@/domain/share-event';
-import { isChangedSinceSent } from '@/domain/trip';
 
 /** A closed trip with its PDF and CSV written, and a pilot who answers Yes to every prompt. */
 async function prepareSend(platform: TestPlatform) {

@@ -1,7 +1,5 @@
 import chunk from 'lodash/chunk';
 import sum from 'lodash/sum';
-import type { AppContext } from './app-context';
-import type { Outgoing, OutgoingFile } from './outgoing';
 import { deleteAppState, getAppState, saveAppState } from '@/database/app-state';
 import { recordSend } from '@/database/share-events';
 import { RuleError } from '@/domain/rule-error';
@@ -13,6 +11,8 @@ import {
   type SendOutcome,
 } from '@/services/messaging';
 import type { Services } from '@/services/services';
+import type { AppContext } from './app-context';
+import type { Outgoing, OutgoingFile } from './outgoing';
 
 const PENDING_SEND_KEY = 'pendingSend';
 

@@ -1,3 +1,4 @@
+import { getTripSheet } from '@/database/trip-sheet';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -15,7 +16,6 @@ import {
 import { openTestContext, type TestContext } from '../../test/test-services';
 import { deleteOldExports } from './export-files';
 import { createTripOutgoing, writeTripCsv, writeTripPdf } from './trip-export';
-import { getTripSheet } from '@/database/trip-sheet';
 
 const OPTIONS = { includesReceipts: true, includesTrend: false };
 const HOUR_MS = 3_600_000;

@@ -1,8 +1,3 @@
-import type { AppContext } from './app-context';
-import { createExportPath, writeCsvFile } from './export-files';
-import type { Outgoing, OutgoingFile } from './outgoing';
-import { enqueuePrintJob } from './print-queue';
-import { loadReportImages } from './report-images';
 import type { TripSheet } from '@/domain/trip';
 import { getPageLayout } from '@/reports/page-layout';
 import { listReportPhotos, type ReportOptions } from '@/reports/report-photos';
@@ -10,6 +5,11 @@ import { formatTripCsv } from '@/reports/trip-csv';
 import { formatTripBody, formatTripSubject } from '@/reports/trip-message';
 import { renderTripReport } from '@/reports/trip-report';
 import type { Services } from '@/services/services';
+import type { AppContext } from './app-context';
+import { createExportPath, writeCsvFile } from './export-files';
+import type { Outgoing, OutgoingFile } from './outgoing';
+import { enqueuePrintJob } from './print-queue';
+import { loadReportImages } from './report-images';
 
 const PRINT_TIMEOUT_MS = 30_000;
 const PRINT_TIMEOUT_PER_IMAGE_MS = 1000;

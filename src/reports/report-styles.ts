@@ -1,8 +1,8 @@
+import type { PageLayout } from '@/services/printer';
 import { Html } from './html';
 import { convertPointsToPixels } from './page-layout';
-import type { PageLayout } from '@/services/printer';
 
-const FONT_FAMILY = "-apple-system, 'Segoe UI', Roboto, Inter, 'Helvetica Neue', sans-serif";
+const FONT_FAMILY = "-apple-system, 'Segoe UI', Roboto, Arial, sans-serif";
 const MUTED_COLOR = '#566579';
 
 /** WebKit may fit only 15/16 as many CSS pixels on a page as Chromium does. */
@@ -80,6 +80,6 @@ export function createReportStyles(page: PageLayout, hasCssMargins: boolean): Ht
   return new Html(`${CONTENT_STYLES}
     body { width: ${contentWidth}px; }
     main { min-height: ${Math.floor(contentHeight * SAFE_HEIGHT_RATIO)}px; }
-    @media screen { html { padding: ${convertPointsToPixels(page.margin)}px; } }
+    @media screen { html { padding: ${convertPointsToPixels(page.margin)}px; overflow: hidden; } }
     ${hasCssMargins ? createPageRule(page) : ''}`);
 }

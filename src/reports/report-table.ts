@@ -3,6 +3,8 @@ import { type Html, type HtmlContent, markup } from './html';
 
 /** About a third of a page, in rows of one line. */
 const MAX_BLOCK_HEIGHT = 11;
+/** A table's last rows join the block before them when they are no taller than this. */
+const MAX_REMAINDER_HEIGHT = 2;
 const NOTE_CHARACTERS_PER_ROW = 200;
 
 export type Column<Row> = {
@@ -34,16 +36,22 @@ export function renderLines(lines: HtmlContent[]): Html {
 }
 
 function splitRows<Row>({ rows, getNote }: Table<Row>): Row[][] {
+  function estimateHeight(row: Row): number {
+    return 1 + Math.ceil((getNote?.(row)?.length ?? 0) / NOTE_CHARACTERS_PER_ROW);
+  }
   const blocks: Row[][] = [];
-  let blockHeight = Infinity;
+  let blockHeight = 0;
+  let remainingHeight = sumBy(rows, estimateHeight);
   for (const row of rows) {
-    const rowHeight = 1 + Math.ceil((getNote?.(row)?.length ?? 0) / NOTE_CHARACTERS_PER_ROW);
-    if (blockHeight + rowHeight > MAX_BLOCK_HEIGHT) {
+    const rowHeight = estimateHeight(row);
+    const isFull = blockHeight + rowHeight > MAX_BLOCK_HEIGHT;
+    if (blocks.length === 0 || (isFull && remainingHeight > MAX_REMAINDER_HEIGHT)) {
       blocks.push([]);
       blockHeight = 0;
     }
     blocks.at(-1)?.push(row);
     blockHeight += rowHeight;
+    remainingHeight -= rowHeight;
   }
   return blocks;
 }

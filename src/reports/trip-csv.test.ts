@@ -1,11 +1,11 @@
 import { parse } from 'papaparse';
+import { getTripSheet } from '@/database/trip-sheet';
+import type { ExpenseInput } from '@/domain/expense';
+import type { Leg } from '@/domain/leg';
 import { insertExpenseFixture } from '../../dev/fixtures';
 import { insertClosedTripFixture } from '../../test/report-fixtures';
 import { openTestContext } from '../../test/test-services';
 import { formatTripCsv } from './trip-csv';
-import { getTripSheet } from '@/database/trip-sheet';
-import type { ExpenseInput } from '@/domain/expense';
-import type { Leg } from '@/domain/leg';
 
 async function createCsv(leg: Partial<Leg> = {}, expense: Partial<ExpenseInput> = {}) {
   const { database } = await openTestContext();

@@ -1,12 +1,12 @@
 import range from 'lodash/range';
-import { convertScaledCell, type CsvCell, formatCsv } from './csv';
-import { hasCustomCycles, listPassengerNames } from './leg-values';
-import { getReceiptLabels } from './report-photos';
 import { formatUtcTime, getUtcDate, getUtcInstant } from '@/domain/dates';
 import type { Expense } from '@/domain/expense';
 import { calculateBlockHourTenths, calculateFlightHourTenths, type Leg } from '@/domain/leg';
 import { getCurrencyFractionDigits } from '@/domain/money';
 import type { TripSheet } from '@/domain/trip';
+import { convertScaledCell, type CsvCell, formatCsv } from './csv';
+import { hasCustomCycles, listPassengerNames } from './leg-values';
+import { getReceiptLabels } from './report-photos';
 
 /** A row of a record type that has no getter in a column is blank there. */
 type Column = {

@@ -1,3 +1,10 @@
+import { saveAircraftDetails } from '@/database/aircraft';
+import { markItemsDone, saveChecklistItem } from '@/database/checklists';
+import { savePassenger, savePilot } from '@/database/people';
+import { saveBeginCounters } from '@/database/trip-counters';
+import { getTripSheet } from '@/database/trip-sheet';
+import type { ExpenseInput } from '@/domain/expense';
+import type { TripSheet } from '@/domain/trip';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -18,13 +25,6 @@ import { openTestContext } from '../../test/test-services';
 import { getPageLayout } from './page-layout';
 import { formatTripCsv } from './trip-csv';
 import { renderTripReport } from './trip-report';
-import { saveAircraftDetails } from '@/database/aircraft';
-import { markItemsDone, saveChecklistItem } from '@/database/checklists';
-import { savePassenger, savePilot } from '@/database/people';
-import { saveBeginCounters } from '@/database/trip-counters';
-import { getTripSheet } from '@/database/trip-sheet';
-import type { ExpenseInput } from '@/domain/expense';
-import type { TripSheet } from '@/domain/trip';
 
 const SETTINGS = { page: getPageLayout('US'), hasCssMargins: true };
 
@@ -156,7 +156,7 @@ describe('expenses', () => {
   test('shows a rate that is finer than a cent in full', async () => {
     const mileage = { quantityHundredths: 8400, rateThousandths: 725, amountMinorUnits: 6090 };
     const sheet = await createSheetWithExpenses([{ typeId: 'mileage', ...mileage }]);
-    expect(renderText(sheet)).toContain('84 miles × 0.725');
+    expect(renderText(sheet)).toContain('84 miles × $0.725');
   });
 });
 

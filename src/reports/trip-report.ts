@@ -1,3 +1,6 @@
+import { joinDetails } from '@/domain/text';
+import type { TripSheet } from '@/domain/trip';
+import type { PageLayout } from '@/services/printer';
 import { type Html, markup } from './html';
 import { convertPointsToPixels } from './page-layout';
 import { getReceiptLabels, type ReportOptions } from './report-photos';
@@ -9,9 +12,6 @@ import { renderHeader } from './sections/header';
 import { renderLegs } from './sections/legs';
 import { renderPhotos, type ReportImages } from './sections/photos';
 import { renderTrend } from './sections/trend';
-import { joinDetails } from '@/domain/text';
-import type { TripSheet } from '@/domain/trip';
-import type { PageLayout } from '@/services/printer';
 
 type RenderSettings = {
   page: PageLayout;

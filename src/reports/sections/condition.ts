@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
-import { type Html, markup } from '../html';
-import { getSquawkPhotoLabels } from '../report-photos';
-import { renderBlock } from '../report-table';
 import { type ChecklistEntry, listOpenEntries } from '@/domain/checklist';
 import { formatDate, formatUtcDateTime, getUtcDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
+import { type Html, markup } from '../html';
+import { getSquawkPhotoLabels } from '../report-photos';
+import { renderBlock } from '../report-table';
 
 /** Above this many characters of squawk text, half the page's width is too narrow. */
 const MAX_PAIRED_TEXT_LENGTH = 400;

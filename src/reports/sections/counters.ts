@@ -1,9 +1,9 @@
-import { type Html, markup } from '../html';
-import { type Column, renderBlock, renderTable } from '../report-table';
 import { listDifferenceLabels } from '@/domain/counter-differences';
 import { COMPONENT_LABELS, type Counter, findCounter, subtractCounters } from '@/domain/counters';
 import { formatDecimal } from '@/domain/decimal';
 import { calculateProposedEndCounters, type TripSheet } from '@/domain/trip';
+import { type Html, markup } from '../html';
+import { type Column, renderBlock, renderTable } from '../report-table';
 
 type CounterRow = { begin: Counter; end: Counter };
 

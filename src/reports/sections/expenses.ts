@@ -1,32 +1,19 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { type Html, markup } from '../html';
-import { getReceiptLabels } from '../report-photos';
-import { renderBlock, renderLines, renderTable } from '../report-table';
 import { formatShortDate } from '@/domain/dates';
-import { formatDecimal, formatShortDecimal } from '@/domain/decimal';
 import type { Expense } from '@/domain/expense';
-import { formatAmount, getCurrencyFractionDigits, type Money, sumByCurrency } from '@/domain/money';
+import { formatQuantityAndRate } from '@/domain/expense-rate';
+import { formatAmount, type Money, sumByCurrency } from '@/domain/money';
 import { calculateDueToPilot, subtractPayments } from '@/domain/reimbursement';
 import { joinDetails } from '@/domain/text';
 import { getTripDateRange, type TripSheet } from '@/domain/trip';
+import { type Html, markup } from '../html';
+import { getReceiptLabels } from '../report-photos';
+import { renderBlock, renderLines, renderTable } from '../report-table';
 
 /** Gives "1,486.20 USD". */
 export function formatAmountWithCode(money: Money): string {
   return `${formatAmount(money)} ${money.currency}`;
-}
-
-/** Gives "2 days × 1,500.00" or "84 miles × 0.725". */
-function describeQuantity(expense: Expense): string | null {
-  const { quantityHundredths, quantityUnit, rateThousandths, currency } = expense;
-  if (quantityHundredths === null || rateThousandths === null || !quantityUnit) return null;
-  const fractionDigits = getCurrencyFractionDigits(currency);
-  const rateMinorUnits = (rateThousandths * 10 ** fractionDigits) / 1000;
-  const rateText = Number.isInteger(rateMinorUnits)
-    ? formatDecimal(rateMinorUnits, fractionDigits)
-    : formatShortDecimal(rateThousandths, 3);
-  const unit = quantityHundredths === 100 ? quantityUnit : `${quantityUnit}s`;
-  return `${formatShortDecimal(quantityHundredths, 2)} ${unit} × ${rateText}`;
 }
 
 function renderExpenseTable({ expenses, legs }: TripSheet): Html[] {
@@ -49,7 +36,7 @@ function renderExpenseTable({ expenses, legs }: TripSheet): Html[] {
       {
         label: 'Vendor',
         width: 182,
-        getCell: (expense) => joinDetails(expense.vendor, describeQuantity(expense)),
+        getCell: (expense) => joinDetails(expense.vendor, formatQuantityAndRate(expense)),
       },
       { label: 'Paid with', width: 100, getCell: (expense) => expense.paymentTypeName },
       {

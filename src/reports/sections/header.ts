@@ -1,10 +1,10 @@
-import { type Html, markup } from '../html';
 import { formatDateRange } from '@/domain/dates';
 import { formatHours } from '@/domain/duration';
 import { calculateBlockHourTenths, calculateLegTotals } from '@/domain/leg';
 import { formatMoney, sumByCurrency } from '@/domain/money';
 import { calculateDueToPilot } from '@/domain/reimbursement';
 import { getTripDateRange, type TripSheet } from '@/domain/trip';
+import { type Html, markup } from '../html';
 
 const MAX_LARGE_VALUE_LENGTH = 12;
 

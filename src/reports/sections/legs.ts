@@ -1,9 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import { type Html, type HtmlContent, markup } from '../html';
-import { hasCustomCycles, listPassengerNames } from '../leg-values';
-import { type Column, renderLines, renderTable } from '../report-table';
 import { formatClockTime, getDayOffset } from '@/domain/clock-time';
 import { formatMonthDay } from '@/domain/dates';
 import { formatShortDecimal } from '@/domain/decimal';
@@ -18,6 +15,9 @@ import {
   type LegTimes,
 } from '@/domain/leg';
 import type { TripSheet } from '@/domain/trip';
+import { type Html, type HtmlContent, markup } from '../html';
+import { hasCustomCycles, listPassengerNames } from '../leg-values';
+import { type Column, renderLines, renderTable } from '../report-table';
 
 type NumberedLeg = Leg & { number: number };
 

@@ -1,12 +1,12 @@
 import chunk from 'lodash/chunk';
-import { type Html, markup } from '../html';
-import { getReceiptLabels, getSquawkPhotoLabels, type ReportOptions } from '../report-photos';
-import { renderBlock } from '../report-table';
-import { formatAmountWithCode } from './expenses';
 import { formatDate } from '@/domain/dates';
 import type { Photo } from '@/domain/photo';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
+import { type Html, markup } from '../html';
+import { getReceiptLabels, getSquawkPhotoLabels, type ReportOptions } from '../report-photos';
+import { renderBlock } from '../report-table';
+import { formatAmountWithCode } from './expenses';
 
 /** In CSS pixels. Two rows of two captioned images fit on a Letter or an A4 page. */
 const MAX_IMAGE_WIDTH = 326;

@@ -1,9 +1,9 @@
-import type { Html } from '../html';
-import { type Column, renderTable } from '../report-table';
 import { formatMonthDay, formatUtcTime, getUtcDate } from '@/domain/dates';
 import { formatDecimal } from '@/domain/decimal';
 import { CONDITION_PARAMETERS, ENGINE_PARAMETERS, type TrendReading } from '@/domain/trend';
 import type { TripSheet } from '@/domain/trip';
+import type { Html } from '../html';
+import { type Column, renderTable } from '../report-table';
 
 export function renderTrend({ aircraft, legs, trendReadings }: TripSheet): Html[] {
   const legNumbers = new Map(legs.map(({ id }, index) => [id, index + 1]));

@@ -2,6 +2,7 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as SMS from 'expo-sms';
 import { Platform } from 'react-native';
+import { RuleError } from '@/domain/rule-error';
 import {
   type Attachment,
   getAttachmentName,
@@ -10,7 +11,6 @@ import {
   type SendOutcome,
 } from '../messaging';
 import { getDeviceFile } from './file-storage';
-import { RuleError } from '@/domain/rule-error';
 
 async function composeEmail({ subject, body, files }: Message): Promise<SendOutcome> {
   const attachments = files.map(({ path }) => getDeviceFile(path).uri);

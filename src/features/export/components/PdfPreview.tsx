@@ -1,8 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { formatFileSize } from '../file-size';
-import { PreviewPanel, usePreviewHeight } from './PreviewPanel';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { TripSheet } from '@/domain/trip';
@@ -14,6 +12,8 @@ import { convertPointsToPixels, getPageLayout } from '@/reports/page-layout';
 import type { ReportOptions } from '@/reports/report-photos';
 import { renderTripReport } from '@/reports/trip-report';
 import { useColors } from '@/theme/theme-context';
+import { formatFileSize } from '../file-size';
+import { PreviewPanel, usePreviewHeight } from './PreviewPanel';
 
 type Props = {
   sheet: TripSheet;

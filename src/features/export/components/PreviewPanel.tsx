@@ -6,8 +6,8 @@ import { useColors } from '@/theme/theme-context';
 
 /** The height of the picture in a PreviewPanel. */
 export function usePreviewHeight(): number {
-  const { hasTwoColumns, isNarrow } = useWindowLayout();
-  if (hasTwoColumns) return 384;
+  const { hasSidebar, hasTwoColumns, isNarrow } = useWindowLayout();
+  if (hasTwoColumns) return hasSidebar ? 540 : 370;
   return isNarrow ? 190 : 290;
 }
 

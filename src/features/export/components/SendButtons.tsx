@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSendPrompts } from '../hooks/use-send-prompts';
-import { showSendResult } from '../send-result';
 import { Button } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/FieldRow';
 import type { ShareChannel } from '@/domain/share-event';
@@ -10,6 +8,8 @@ import type { Outgoing } from '@/operations/outgoing';
 import { sendOutgoing } from '@/operations/send-outgoing';
 import { useAppContext } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { useSendPrompts } from '../hooks/use-send-prompts';
+import { showSendResult } from '../send-result';
 
 type Props = {
   /** Writes the files. It runs on each tap, and may throw a RuleError. */

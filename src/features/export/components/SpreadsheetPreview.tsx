@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { formatFileSize } from '../file-size';
-import { PreviewPanel } from './PreviewPanel';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { formatCount } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
 import { formatTripCsv } from '@/reports/trip-csv';
+import { formatFileSize } from '../file-size';
+import { PreviewPanel } from './PreviewPanel';
 
 export function SpreadsheetPreview({ sheet }: { sheet: TripSheet }): ReactNode {
   const { legs, expenses } = sheet;

@@ -1,9 +1,9 @@
-import { formatFileSize } from '../file-size';
-import { describeFiles } from '../send-result';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { describeError } from '@/domain/rule-error';
 import type { SendPrompts } from '@/operations/send-outgoing';
 import { getAttachmentName } from '@/services/messaging';
+import { formatFileSize } from '../file-size';
+import { describeFiles } from '../send-result';
 
 const UNAVAILABLE_CHANNEL_TEXTS = {
   Email: {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { saveDraft } from '@/database/form-drafts';
 import { answerOnAndroid, renderExportScreen } from '../../../../test/export-actions';
 import { settleApp } from '../../../../test/render-app';
 import { listReportImages } from '../../../../test/report-fixtures';
 import { pressButton, setSwitch } from '../../../../test/user-actions';
-import { saveDraft } from '@/database/form-drafts';
 
 test.each(['Send by e-mail', 'Send by text'])('cancelling %s records nothing', async (label) => {
   const { services, messages, readSheet } = await renderExportScreen();

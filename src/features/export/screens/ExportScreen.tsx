@@ -1,11 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { PdfPreview } from '../components/PdfPreview';
-import { PdfStatusBanner } from '../components/PdfStatusBanner';
-import { ReportOptionRows } from '../components/ReportOptionRows';
-import { SendButtons } from '../components/SendButtons';
-import { SpreadsheetPreview } from '../components/SpreadsheetPreview';
-import { UnfinishedEntries } from '../components/UnfinishedEntries';
-import { useTripPdf } from '../hooks/use-trip-pdf';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,6 +13,13 @@ import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
 import type { Outgoing } from '@/operations/outgoing';
 import { createTripOutgoing, writeTripCsv } from '@/operations/trip-export';
 import { useServices } from '@/providers/app-context';
+import { PdfPreview } from '../components/PdfPreview';
+import { PdfStatusBanner } from '../components/PdfStatusBanner';
+import { ReportOptionRows } from '../components/ReportOptionRows';
+import { SendButtons } from '../components/SendButtons';
+import { SpreadsheetPreview } from '../components/SpreadsheetPreview';
+import { UnfinishedEntries } from '../components/UnfinishedEntries';
+import { useTripPdf } from '../hooks/use-trip-pdf';
 
 const TITLE = 'Send report';
 const FORMATS = ['PDF', 'Spreadsheet', 'Both'] as const;
