@@ -61,7 +61,7 @@ export function DataSetComparison({ current, incoming, incomingLabel }: Props): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   label: { flex: 4 },
   stackedLabel: { width: '100%' },
   value: { flex: 5 },
