@@ -1,7 +1,7 @@
-import type { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
 import { calculatePixelRectangle, getRotatedSize, NO_IMAGE_EDIT } from '@/domain/image-edit';
 import type { ImagePickerService, ImageSource } from '@/services/image-picker';
 import type { ImageFile, JpegOptions } from '@/services/image-processor';
+import type { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
 
 /** Picks a 3000 × 4000 image. */
 class FakeImagePicker implements ImagePickerService {

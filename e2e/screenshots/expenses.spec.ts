@@ -18,11 +18,15 @@ async function captureReceipt(page: Page, buttonName: string, imageName: string)
   await page.getByRole('dialog', { name: 'Crop' }).waitFor();
 }
 
+/** Drags by touch, since the release of a mouse would also press the row under it. */
 async function dragPointer(page: Page, x: number, y: number, deltaX: number, deltaY: number) {
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + deltaX, y + deltaY, { steps: 8 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const progress of [0.05, 0.25, 0.5, 0.75, 1]) {
+    const touchPoints = [{ x: x + deltaX * progress, y: y + deltaY * progress }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function dragCropEdge(page: Page, edge: string, deltaX: number, deltaY: number) {
@@ -109,9 +113,6 @@ test('receipt capture', async ({ page }) => {
 test('editor states', async ({ page }) => {
   await openPreview(page);
   await openScreen(page, [{ name: 'ExpenseEditor', params: { expenseId: 'new', tripId: null } }]);
-  await fillField(page, 'Amount', '1,000,000.01');
-  await pressButton(page, 'Done');
-  await captureScreen(page, 'expenses-editor-errors');
   await fillField(page, 'Amount', '1500');
   await pressButton(page, 'Currency: USD');
   await captureScreen(page, 'expenses-currency-picker');
@@ -128,6 +129,12 @@ test('editor states', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Discard expense');
   await captureScreen(page, 'expenses-delete');
+  await pressButton(page, 'Delete');
+  await pressTab(page, 'Expenses');
+  await pressButton(page, 'Add expense');
+  await fillField(page, 'Amount', '1,000,000.01');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'expenses-editor-errors');
 });
 
 test('closed trip with long content', async ({ page }) => {

@@ -1,8 +1,8 @@
+import { type ExpenseFormValues, formatRateInput } from '@/domain/expense-form';
 import type { Reader } from './database';
 import { getExpenseDefaults, getRateDefaults, type LastRate } from './expense-history';
 import { findExpenseType } from './expense-types';
 import { findExpense } from './expenses';
-import { type ExpenseFormValues, formatRateInput } from '@/domain/expense-form';
 
 type Changes = Partial<ExpenseFormValues>;
 
@@ -31,10 +31,10 @@ export async function getTypeChanges(
   if (stored?.typeId === typeId) return changes;
 
   if (quantityUnit === null) {
-    // The amount of the previous rate type, and its billing, do not carry over.
     if (values.quantityUnit === null) return changes;
-    const defaults = await getExpenseDefaults(reader, values.tripId);
-    return { ...changes, ...defaults, amount: '' };
+    // The billing of the previous rate type does not carry over.
+    const { paymentTypeId, paymentTypeName } = await getExpenseDefaults(reader, values.tripId);
+    return { ...changes, paymentTypeId, paymentTypeName };
   }
   const { lastRate, payment } = await getRateDefaults(reader, typeId, values.tripId);
   return {

@@ -1,6 +1,6 @@
+import type { PaymentValues, VendorUse } from '@/domain/expense-form';
 import type { Reader } from './database';
 import { getSettings } from './settings';
-import type { PaymentValues, VendorUse } from '@/domain/expense-form';
 
 /** Suggestions come from this many of the latest expenses, so that their cost does not grow. */
 const RECENT_EXPENSE_COUNT = 1000;

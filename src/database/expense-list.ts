@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq';
-import type { Reader, SqlRow } from './database';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import type { ExpenseCategory, ExpenseSummary } from '@/domain/expense';
 import { type Money, sumByCurrency } from '@/domain/money';
 import { normalizeSearchText } from '@/domain/text';
+import type { Reader, SqlRow } from './database';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 export type ExpenseFilter = {
   search: string;
@@ -29,7 +29,8 @@ export const TRIP_REGISTRATION = `coalesce(t.closed_registration,
   (SELECT registration FROM aircraft WHERE id = t.aircraft_id))`;
 const TRIP_TITLE = `t.trip_number || ' · ' || ${TRIP_REGISTRATION}`;
 export const TRIP_MATCHES_SEARCH = `(instr(t.search_text, :search) > 0
-  OR instr(lower(${TRIP_REGISTRATION}), :search) > 0)`;
+  OR instr(lower(t.closed_registration), :search) > 0
+  OR t.aircraft_id IN (SELECT id FROM aircraft WHERE instr(lower(registration), :search) > 0))`;
 
 const COLUMNS = `e.id, e.sequence, e.trip_id AS tripId, e.type_id AS typeId,
   e.type_name AS typeName, e.category, e.quantity_unit AS quantityUnit,
@@ -42,11 +43,15 @@ const COLUMNS = `e.id, e.sequence, e.trip_id AS tripId, e.type_id AS typeId,
 /** Sorts before every expense, since the list is in descending order. */
 const START_CURSOR = { tripSequence: Number.MAX_SAFE_INTEGER, date: '9999-99-99', sequence: 0 };
 
-/** Returns the conditions of filter on the expenses row e and its trips row t. */
+/** Returns the conditions of filter on the expenses row e. */
 function createConditions({ search, category }: ExpenseFilter): string {
   return [
     category ? 'AND e.category = :category' : '',
-    search ? `AND (instr(e.search_text, :search) > 0 OR ${TRIP_MATCHES_SEARCH})` : '',
+    // The subquery runs once, where a condition on the joined trip would run for each expense.
+    search
+      ? `AND (instr(e.search_text, :search) > 0
+          OR e.trip_id IN (SELECT t.id FROM trips t WHERE ${TRIP_MATCHES_SEARCH}))`
+      : '',
   ].join(' ');
 }
 
@@ -89,7 +94,6 @@ async function getGroupTotals(
   const rows = await reader.getAll<Money & { tripId: string | null }>(
     `SELECT e.trip_id AS tripId, e.currency, sum(e.amount_minor_units) AS amountMinorUnits
      FROM json_each(:tripIdsJson) listed CROSS JOIN expenses e ON e.trip_id IS listed.value
-       ${filter.search ? 'LEFT JOIN trips t ON t.id = e.trip_id' : ''}
      WHERE TRUE ${createConditions(filter)}
      GROUP BY e.trip_id, e.currency`,
     { ...filter, tripIdsJson: JSON.stringify(tripIds) },

@@ -1,9 +1,9 @@
-import type { Reader } from './database';
-import { TRIP_MATCHES_SEARCH, TRIP_REGISTRATION } from './expense-list';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import type { CalendarDate } from '@/domain/dates';
 import { normalizeSearchText } from '@/domain/text';
 import type { Trip } from '@/domain/trip';
+import type { Reader } from './database';
+import { TRIP_MATCHES_SEARCH, TRIP_REGISTRATION } from './expense-list';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 export type TripOption = Pick<Trip, 'id' | 'tripNumber' | 'client' | 'status'> & {
   sequence: number;

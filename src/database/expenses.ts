@@ -1,9 +1,9 @@
-import type { Reader, SqlRow, Transaction } from './database';
-import { findExpenseType, findPaymentType } from './expense-types';
-import { getPhotosByOwner } from './photos';
 import type { Expense, ExpenseInput } from '@/domain/expense';
 import { normalizeSearchText } from '@/domain/text';
 import type { SqlValue } from '@/services/sqlite';
+import type { Reader, SqlRow, Transaction } from './database';
+import { findExpenseType, findPaymentType } from './expense-types';
+import { getPhotosByOwner } from './photos';
 
 /** Selects expenses with their receipts. clauses is the SQL after FROM expenses. */
 export async function selectExpenses(

@@ -1,5 +1,5 @@
-import type { Reader, Transaction } from './database';
 import type { Photo, PhotoOwner } from '@/domain/photo';
+import type { Reader, Transaction } from './database';
 
 /** Returns the photos in page order, keyed by owner id. An owner without photos has no key. */
 export async function getPhotosByOwner(

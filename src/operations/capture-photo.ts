@@ -1,13 +1,13 @@
-import type { AppContext } from './app-context';
-import { recordError } from './crash-log';
-import { deleteUnusedPhotoFiles } from './photo-cleanup';
-import { savePhoto } from './save-photo';
 import { getAppState, saveAppState } from '@/database/app-state';
 import { deletePhoto, replacePhoto } from '@/database/photos';
 import { type ImageEdit, isImageEdited } from '@/domain/image-edit';
 import type { CaptureTarget, Photo } from '@/domain/photo';
 import type { ImageSource } from '@/services/image-picker';
 import type { ImageFile } from '@/services/image-processor';
+import type { AppContext } from './app-context';
+import { recordError } from './crash-log';
+import { deleteUnusedPhotoFiles } from './photo-cleanup';
+import { savePhoto } from './save-photo';
 
 const TARGET_KEY = 'captureTarget';
 

@@ -1,6 +1,6 @@
+import { type DeletedExpense, deleteExpense, restoreExpense } from '@/database/expenses';
 import type { AppContext } from './app-context';
 import { retainPhotoFiles } from './photo-cleanup';
-import { type DeletedExpense, deleteExpense, restoreExpense } from '@/database/expenses';
 
 /** Well above the time for which a toast offers Undo or Retry. */
 const UNDO_RETENTION_MS = 60_000;

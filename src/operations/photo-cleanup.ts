@@ -1,9 +1,9 @@
-import type { AppContext } from './app-context';
-import { recordError } from './crash-log';
-import { getPhotoPath, getThumbnailPath } from './photo-paths';
 import type { Database, Reader } from '@/database/database';
 import { deleteUnusedPhotoId, listUnusedPhotoIds } from '@/database/photos';
 import type { Instant } from '@/domain/dates';
+import type { AppContext } from './app-context';
+import { recordError } from './crash-log';
+import { getPhotoPath, getThumbnailPath } from './photo-paths';
 
 /** Expiry by photo id. It is in memory, since neither a save nor an Undo outlives the process. */
 const retentionsByDatabase = new WeakMap<Database, Map<string, Instant>>();

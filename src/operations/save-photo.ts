@@ -1,10 +1,10 @@
-import type { AppContext } from './app-context';
-import { deleteUnusedPhotoFiles, releasePhotoFiles, retainPhotoFiles } from './photo-cleanup';
-import { getPhotoPath, getThumbnailPath } from './photo-paths';
 import { insertPhoto, insertUnusedPhotoId, replacePhoto } from '@/database/photos';
 import type { ImageEdit } from '@/domain/image-edit';
 import type { Photo, PhotoOwner } from '@/domain/photo';
 import type { ImageFile } from '@/services/image-processor';
+import type { AppContext } from './app-context';
+import { deleteUnusedPhotoFiles, releasePhotoFiles, retainPhotoFiles } from './photo-cleanup';
+import { getPhotoPath, getThumbnailPath } from './photo-paths';
 
 const PHOTO_OPTIONS = { maxEdgePixels: 1600, quality: 0.7 };
 const THUMBNAIL_OPTIONS = { maxEdgePixels: 320, quality: 0.7 };

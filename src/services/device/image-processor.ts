@@ -1,6 +1,6 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
-import type { ImageFile, ImageProcessor, JpegOptions } from '../image-processor';
 import { calculatePixelRectangle, NO_IMAGE_EDIT } from '@/domain/image-edit';
+import type { ImageFile, ImageProcessor, JpegOptions } from '../image-processor';
 
 async function createJpeg(source: ImageFile, options: JpegOptions): Promise<ImageFile> {
   const { maxEdgePixels, quality, edit = NO_IMAGE_EDIT } = options;

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ExpenseFormProps } from '../expense-form-props';
-import { useCurrencyPicker } from '../hooks/use-currency-picker';
 import { FormTextField } from '@/components/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -14,6 +12,11 @@ import { useWindowLayout } from '@/hooks/use-window-layout';
 import { useServices } from '@/providers/app-context';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import type { ExpenseFormProps } from '../expense-form-props';
+import { useCurrencyPicker } from '../hooks/use-currency-picker';
+
+/** The characters that fit beside the currency at display size. A longer amount is set smaller. */
+const DISPLAY_LENGTHS = { narrow: 8, regular: 11 };
 
 function CurrencyChip({ form }: ExpenseFormProps): ReactNode {
   const currency = useWatch({ control: form.control, name: 'currency' });
@@ -48,57 +51,35 @@ function RatedTotal({ form }: ExpenseFormProps): ReactNode {
   );
 }
 
-/** The amount, or quantity × rate with their total for a type that has a unit. */
-export function AmountFields(props: ExpenseFormProps & { hasAutoFocus: boolean }): ReactNode {
-  const { form, hasAutoFocus } = props;
+type Props = ExpenseFormProps & { hasAutoFocus: boolean };
+
+function AmountField({ form, hasAutoFocus }: Props): ReactNode {
   const { decimalSeparator } = useServices().locale;
-  const { isStacked } = useWindowLayout();
-  const [currency, quantityUnit] = useWatch({
-    control: form.control,
-    name: ['currency', 'quantityUnit'],
-  });
-
-  if (quantityUnit) {
-    return (
-      <>
-        <RatedTotal form={form} />
-        <FieldRow>
-          <FormTextField
-            form={form}
-            name="quantity"
-            label={QUANTITY_LABELS[quantityUnit]}
-            inputMode="decimal"
-            selectTextOnFocus
-          />
-          <FormTextField
-            form={form}
-            name="rate"
-            label={`Rate per ${quantityUnit}`}
-            unit={currency}
-            inputMode="decimal"
-          />
-        </FieldRow>
-      </>
-    );
-  }
-
-  const symbol = getCurrencySymbol(currency);
+  const { isStacked, isNarrow } = useWindowLayout();
+  const [amount, currency] = useWatch({ control: form.control, name: ['amount', 'currency'] });
+  const symbol = getCurrencySymbol(currency) ?? '';
   const fractionDigits = getCurrencyFractionDigits(currency);
+  const maximumLength = isNarrow ? DISPLAY_LENGTHS.narrow : DISPLAY_LENGTHS.regular;
+  const isDisplaySize = !isStacked && symbol.length + amount.length <= maximumLength;
   return (
     <>
       <FormTextField
         form={form}
         name="amount"
         label="Amount"
-        isLabelHidden
-        variant="amount"
+        isLabelHidden={!isStacked}
+        variant={isDisplaySize ? 'amount' : 'text'}
         inputMode="decimal"
         autoFocus={hasAutoFocus}
         placeholder={formatPlainDecimal(0, { fractionDigits, decimalSeparator })}
         leading={
-          symbol !== null &&
-          !isStacked && (
-            <AppText aria-hidden variant="title" color="muted" style={styles.symbol}>
+          symbol !== '' && (
+            <AppText
+              aria-hidden
+              variant={isDisplaySize ? 'title' : 'control'}
+              color="muted"
+              style={styles.symbol}
+            >
               {symbol}
             </AppText>
           )
@@ -106,6 +87,36 @@ export function AmountFields(props: ExpenseFormProps & { hasAutoFocus: boolean }
         trailing={!isStacked && <CurrencyChip form={form} />}
       />
       {isStacked && <CurrencyChip form={form} />}
+    </>
+  );
+}
+
+/** The amount, or quantity × rate with their total for a type that has a unit. */
+export function AmountFields({ form, hasAutoFocus }: Props): ReactNode {
+  const [currency, quantityUnit] = useWatch({
+    control: form.control,
+    name: ['currency', 'quantityUnit'],
+  });
+  if (!quantityUnit) return <AmountField form={form} hasAutoFocus={hasAutoFocus} />;
+  return (
+    <>
+      <RatedTotal form={form} />
+      <FieldRow>
+        <FormTextField
+          form={form}
+          name="quantity"
+          label={QUANTITY_LABELS[quantityUnit]}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
+        <FormTextField
+          form={form}
+          name="rate"
+          label={`Rate per ${quantityUnit}`}
+          unit={currency}
+          inputMode="decimal"
+        />
+      </FieldRow>
     </>
   );
 }

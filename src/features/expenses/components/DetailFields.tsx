@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { ExpenseFormProps } from '../expense-form-props';
-import { useFormChange } from '../hooks/use-form-change';
-import { useTripPicker } from '../hooks/use-trip-picker';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SelectField } from '@/components/ui/SelectField';
@@ -11,6 +8,9 @@ import { findTrip } from '@/database/trips';
 import { formatDate } from '@/domain/dates';
 import { suggestVendors, type VendorUse } from '@/domain/expense-form';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import type { ExpenseFormProps } from '../expense-form-props';
+import { useFormChange } from '../hooks/use-form-change';
+import { useTripPicker } from '../hooks/use-trip-picker';
 
 export function VendorSuggestions(props: ExpenseFormProps & { uses: VendorUse[] }): ReactNode {
   const { form, uses } = props;

@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useExpenseActions } from '../hooks/use-expense-actions';
-import { useOpenExpense } from '../hooks/use-open-expense';
-import { ExpenseRow } from './ExpenseRow';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup, ListGroupItem } from '@/components/ui/ListGroup';
@@ -22,6 +19,9 @@ import { PhotoThumbnail } from '@/features/photos/components/PhotoThumbnail';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { usePagedQuery } from '@/hooks/use-paged-query';
 import { spacing } from '@/theme/metrics';
+import { useExpenseActions } from '../hooks/use-expense-actions';
+import { useOpenExpense } from '../hooks/use-open-expense';
+import { ExpenseRow } from './ExpenseRow';
 
 type Props = { filter: ExpenseFilter; header: ReactNode; emptyState: ReactElement };
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { getExpenseIcon } from '../expense-icons';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatShortDate, getLocalDate } from '@/domain/dates';
@@ -8,19 +7,23 @@ import { formatQuantityAndRate } from '@/domain/expense-rate';
 import { formatMoney } from '@/domain/money';
 import { joinDetails } from '@/domain/text';
 import { PhotoThumbnail } from '@/features/photos/components/PhotoThumbnail';
+import { usePhotoUris } from '@/features/photos/hooks/use-photo-uris';
 import { useServices } from '@/providers/app-context';
+import { getExpenseIcon } from '../expense-icons';
 
 type Props = { expense: ExpenseSummary; onPress(): void };
 
 export function ExpenseRow({ expense, onPress }: Props): ReactNode {
   const { getNow } = useServices();
   const { typeName, firstPhotoId } = expense;
+  const isReceiptMissing = usePhotoUris(firstPhotoId) === null;
   const amount = formatMoney(expense);
   const quantityAndRate = formatQuantityAndRate(expense);
   const date = formatShortDate(expense.date, getLocalDate(getNow()));
   const details = joinDetails(quantityAndRate ?? expense.vendor, date);
   const warnings = joinDetails(
     firstPhotoId === null && quantityAndRate === null && 'No receipt',
+    isReceiptMissing && 'Photo missing',
     expense.hasDraft && 'Unfinished',
   );
   return (
@@ -34,7 +37,7 @@ export function ExpenseRow({ expense, onPress }: Props): ReactNode {
       subtitle={
         <>
           {details}
-          {warnings && ' · '}
+          {warnings && (details === date ? ' · ' : '\n')}
           {warnings && (
             <AppText variant="caption" color="warning">
               {warnings}

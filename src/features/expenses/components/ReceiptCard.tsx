@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { ExpenseFormProps } from '../expense-form-props';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedC
 import { PhotoStrip } from '@/features/photos/components/PhotoStrip';
 import { usePhotos } from '@/features/photos/hooks/use-photos';
 import { spacing } from '@/theme/metrics';
+import type { ExpenseFormProps } from '../expense-form-props';
 
 const PAPER_QUESTION = 'Keep paper receipt?';
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenExpense } from '../hooks/use-open-expense';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,6 +9,7 @@ import type { TripSheet } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
 import { useDraftsByParent } from '@/hooks/use-drafts';
 import { spacing } from '@/theme/metrics';
+import { useOpenExpense } from '../hooks/use-open-expense';
 
 /** One ListRow with the count and total, never null. Its button adds an expense in one tap. */
 export function TripExpensesRow({ sheet }: { sheet: TripSheet }): ReactNode {

@@ -15,7 +15,7 @@ export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode 
   const dueTotals = calculateDueToPilot(sheet.expenses);
   return (
     <Card isTinted>
-      <View>
+      <View style={styles.totals}>
         <View style={styles.row}>
           <AppText variant="captionStrong">
             {joinDetails(sheet.tripNumber, sheet.aircraft.registration)}
@@ -24,13 +24,12 @@ export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode 
             {formatCount(sheet.expenses.length, 'expense')}
           </AppText>
         </View>
-        {totals.map((total, index) => (
+        {totals.map((total) => (
           <AppText
             key={total.currency}
             variant={totals.length === 1 ? 'title' : 'metric'}
             isTabular
           >
-            {index > 0 && '+ '}
             {formatMoney(total)}
           </AppText>
         ))}
@@ -47,6 +46,7 @@ export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  totals: { gap: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

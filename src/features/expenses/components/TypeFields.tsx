@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import type { ExpenseFormProps } from '../expense-form-props';
-import { useFormChange } from '../hooks/use-form-change';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { createOptions, SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -12,6 +10,8 @@ import type { ExpenseCategory } from '@/domain/expense';
 import { useLibraryPicker } from '@/features/library/hooks/use-library-picker';
 import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
+import type { ExpenseFormProps } from '../expense-form-props';
+import { useFormChange } from '../hooks/use-form-change';
 
 const CATEGORY_OPTIONS = createOptions<ExpenseCategory>(['Aircraft', 'Pilot']);
 

@@ -1,4 +1,3 @@
-import { useTripPicker } from './use-trip-picker';
 import type { SwipeAction } from '@/components/ui/SwipeRow';
 import type { TripOption } from '@/database/expense-trip-options';
 import { type DeletedExpense, moveExpense } from '@/database/expenses';
@@ -6,6 +5,7 @@ import { useAction } from '@/hooks/use-action';
 import { deleteExpenseWithUndo, undoExpenseDeletion } from '@/operations/delete-expense';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { useTripPicker } from './use-trip-picker';
 
 export type ExpenseKey = { id: string; tripId: string | null };
 

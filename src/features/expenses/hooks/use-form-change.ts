@@ -1,9 +1,9 @@
-import type { ExpenseForm } from '../expense-form-props';
 import type { Reader } from '@/database/database';
 import type { ExpenseFormState } from '@/database/expense-form-changes';
 import type { ExpenseFormValues } from '@/domain/expense-form';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
+import type { ExpenseForm } from '../expense-form-props';
 
 /** Returns a function that commits the changes that getChanges reads for a picked value. */
 export function useFormChange<Picked>(

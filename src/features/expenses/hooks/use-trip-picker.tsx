@@ -1,5 +1,5 @@
-import { type TripChoice, TripPickerSheet } from '../components/TripPickerSheet';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
+import { type TripChoice, TripPickerSheet } from '../components/TripPickerSheet';
 
 type PickTrip = (
   title: string,

@@ -1,8 +1,4 @@
 import type { ReactNode } from 'react';
-import { AmountFields } from '../components/AmountFields';
-import { DateField, TripField, VendorSuggestions } from '../components/DetailFields';
-import { ReceiptCard } from '../components/ReceiptCard';
-import { TypeFields } from '../components/TypeFields';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -32,6 +28,10 @@ import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { deleteUnusedPhotoFiles } from '@/operations/photo-cleanup';
 import { useAppContext, useServices } from '@/providers/app-context';
 import type { Services } from '@/services/services';
+import { AmountFields } from '../components/AmountFields';
+import { DateField, TripField, VendorSuggestions } from '../components/DetailFields';
+import { ReceiptCard } from '../components/ReceiptCard';
+import { TypeFields } from '../components/TypeFields';
 
 const TITLE = 'Expense';
 

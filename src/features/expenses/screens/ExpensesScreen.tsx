@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { ExpenseList } from '../components/ExpenseList';
-import { useOpenExpense } from '../hooks/use-open-expense';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import type { ExpenseCategory } from '@/domain/expense';
+import { ExpenseList } from '../components/ExpenseList';
+import { useOpenExpense } from '../hooks/use-open-expense';
 
 const CATEGORY_OPTIONS: SegmentOption<ExpenseCategory | null>[] = [
   { value: null, label: 'All' },

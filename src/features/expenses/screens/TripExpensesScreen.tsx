@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { ExpenseList } from '../components/ExpenseList';
-import { TripExpensesSummary } from '../components/TripExpensesSummary';
-import { useOpenExpense } from '../hooks/use-open-expense';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { isChangedSinceSent, type TripSheet } from '@/domain/trip';
 import type { ScreenProps } from '@/features/routes';
 import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
+import { ExpenseList } from '../components/ExpenseList';
+import { TripExpensesSummary } from '../components/TripExpensesSummary';
+import { useOpenExpense } from '../hooks/use-open-expense';
 
 const TITLE = 'Trip expenses';
 

@@ -1,8 +1,6 @@
 import { Image } from 'expo-image';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUris } from '../hooks/use-photo-uris';
-import { CropHandle, type Translation } from './CropHandle';
 import {
   calculateFittedSize,
   type CropEdge,
@@ -14,6 +12,8 @@ import {
 } from '@/domain/image-edit';
 import type { Photo } from '@/domain/photo';
 import { useColors } from '@/theme/theme-context';
+import { usePhotoUris } from '../hooks/use-photo-uris';
+import { CropHandle, type Translation } from './CropHandle';
 
 /** Keeps the handles inside the area, and clear of the system's edge gestures. */
 const MARGIN = 36;
@@ -75,7 +75,12 @@ export function CropArea({ photo, size, edit, onCropChange }: Props): ReactNode 
             { transform: [{ rotate: `${edit.rotationDegrees}deg` }] },
           ]}
         >
-          <Image alt="" source={uris?.imageUri} cachePolicy="none" style={styles.fill} />
+          <Image
+            accessibilityLabel=""
+            source={uris?.imageUri}
+            cachePolicy="none"
+            style={styles.fill}
+          />
         </View>
         <View
           style={[

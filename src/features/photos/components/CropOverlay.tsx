@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CropArea } from './CropArea';
-import { PhotoOverlay } from './PhotoOverlay';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { type ImageEdit, isImageEdited, NO_IMAGE_EDIT, rotateClockwise } from '@/domain/image-edit';
 import type { Photo } from '@/domain/photo';
 import { spacing } from '@/theme/metrics';
+import { CropArea } from './CropArea';
+import { PhotoOverlay } from './PhotoOverlay';
 
 export type CropResult = ImageEdit | 'cancelled';
 

@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { type PhotoCaptureOptions, usePhotoCapture } from '../hooks/use-photo-capture';
-import { usePhotoViewer } from '../hooks/use-photo-viewer';
-import { usePhotos } from '../hooks/use-photos';
-import { PHOTO_LABELS } from '../photo-labels';
-import { PhotoThumbnail } from './PhotoThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LoadState } from '@/components/ui/LoadState';
@@ -12,6 +7,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { type PhotoCaptureOptions, usePhotoCapture } from '../hooks/use-photo-capture';
+import { usePhotoViewer } from '../hooks/use-photo-viewer';
+import { usePhotos } from '../hooks/use-photos';
+import { PHOTO_LABELS } from '../photo-labels';
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 type TileProps = {
   label: string;

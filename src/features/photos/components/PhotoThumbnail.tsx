@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUris } from '../hooks/use-photo-uris';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Photo } from '@/domain/photo';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { usePhotoUris } from '../hooks/use-photo-uris';
 
 type Props = {
   photo: Pick<Photo, 'id'>;
@@ -34,7 +34,7 @@ export function PhotoThumbnail({ photo, isLarge }: Props): ReactNode {
     >
       {uris && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={uris.thumbnailUri}
           recyclingKey={photo.id}
           // A disk cache would keep a copy of a deleted photo.

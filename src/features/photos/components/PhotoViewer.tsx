@@ -1,14 +1,14 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoUris } from '../hooks/use-photo-uris';
-import { PhotoOverlay } from './PhotoOverlay';
-import { ZoomableImage, type ZoomControls } from './ZoomableImage';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Photo } from '@/domain/photo';
 import { spacing } from '@/theme/metrics';
+import { usePhotoUris } from '../hooks/use-photo-uris';
+import { PhotoOverlay } from './PhotoOverlay';
+import { ZoomableImage, type ZoomControls } from './ZoomableImage';
 
 export type ViewerRequest = { action: 'crop' | 'replace' | 'delete'; photo: Photo };
 

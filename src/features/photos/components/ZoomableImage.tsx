@@ -91,7 +91,7 @@ export function ZoomableImage({ uri, label, imageSize, viewportSize, ref }: Prop
       <View accessible role="img" aria-label={label} collapsable={false} style={styles.viewport}>
         <Animated.View style={[{ width, height }, animatedStyle]}>
           <Image
-            alt=""
+            accessibilityLabel=""
             source={uri}
             allowDownscaling={false}
             cachePolicy="none"

@@ -1,4 +1,3 @@
-import { CropOverlay, type CropResult } from '../components/CropOverlay';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { NO_IMAGE_EDIT } from '@/domain/image-edit';
 import { type Action, useAction } from '@/hooks/use-action';
@@ -10,6 +9,7 @@ import {
   type StoredCapture,
 } from '@/operations/capture-photo';
 import { useAppContext } from '@/providers/app-context';
+import { CropOverlay, type CropResult } from '../components/CropOverlay';
 
 /**
  * Stores a capture, shows the crop screen and applies its result. Each step is its own action, so

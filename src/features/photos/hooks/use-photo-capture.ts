@@ -1,11 +1,11 @@
-import { PHOTO_LABELS } from '../photo-labels';
-import { useCaptureReview } from './use-capture-review';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import type { PhotoOwner } from '@/domain/photo';
 import { useAction } from '@/hooks/use-action';
 import { captureImage } from '@/operations/capture-photo';
 import { useAppContext } from '@/providers/app-context';
 import type { ImageSource } from '@/services/image-picker';
+import { PHOTO_LABELS } from '../photo-labels';
+import { useCaptureReview } from './use-capture-review';
 
 export type PhotoCaptureOptions = {
   owner: PhotoOwner;

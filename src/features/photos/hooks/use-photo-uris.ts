@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import type { AppContext } from '@/operations/app-context';
 import { getPhotoPath, getThumbnailPath } from '@/operations/photo-paths';
 import { useAppContext } from '@/providers/app-context';
@@ -17,12 +17,12 @@ async function findPhotoUris(context: AppContext, photoId: string): Promise<Phot
   };
 }
 
-/** Returns undefined while loading, and null when the full-size file is missing or unreadable. */
-export function usePhotoUris(photoId: string): PhotoUris | null | undefined {
+/** Returns null when the full-size file is missing, and undefined while loading or without photoId. */
+export function usePhotoUris(photoId: string | null): PhotoUris | null | undefined {
   const context = useAppContext();
   const query = useQuery({
     queryKey: ['photoUris', photoId],
-    queryFn: () => findPhotoUris(context, photoId),
+    queryFn: photoId === null ? skipToken : () => findPhotoUris(context, photoId),
   });
   return query.isError ? null : query.data;
 }

@@ -1,7 +1,3 @@
-import { CropOverlay, type CropResult } from '../components/CropOverlay';
-import { PhotoViewer, type ViewerRequest } from '../components/PhotoViewer';
-import { PHOTO_LABELS } from '../photo-labels';
-import type { PhotoCapture } from './use-photo-capture';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { isImageEdited } from '@/domain/image-edit';
@@ -11,6 +7,10 @@ import { deleteStoredPhoto } from '@/operations/capture-photo';
 import { getPhotoPath } from '@/operations/photo-paths';
 import { savePhoto } from '@/operations/save-photo';
 import { useAppContext } from '@/providers/app-context';
+import { CropOverlay, type CropResult } from '../components/CropOverlay';
+import { PhotoViewer, type ViewerRequest } from '../components/PhotoViewer';
+import { PHOTO_LABELS } from '../photo-labels';
+import type { PhotoCapture } from './use-photo-capture';
 
 /** Returns a function that opens the viewer on one of photos, and carries out its actions. */
 export function usePhotoViewer(

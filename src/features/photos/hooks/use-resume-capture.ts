@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useCaptureReview } from './use-capture-review';
 import { useAction } from '@/hooks/use-action';
 import { takeInterruptedCapture } from '@/operations/capture-photo';
 import { useAppContext } from '@/providers/app-context';
+import { useCaptureReview } from './use-capture-review';
 
 /** At launch, continues a capture during which Android ended the app. */
 export function useResumeCapture(): void {
