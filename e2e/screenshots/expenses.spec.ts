@@ -18,8 +18,7 @@ async function captureReceipt(page: Page, buttonName: string, imageName: string)
   await page.getByRole('dialog', { name: 'Crop' }).waitFor();
 }
 
-/** Drags by touch, since the release of a mouse would also press the row under it. */
-async function dragPointer(page: Page, x: number, y: number, deltaX: number, deltaY: number) {
+async function dragByTouch(page: Page, x: number, y: number, deltaX: number, deltaY: number) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
   for (const progress of [0.05, 0.25, 0.5, 0.75, 1]) {
@@ -32,7 +31,7 @@ async function dragPointer(page: Page, x: number, y: number, deltaX: number, del
 async function dragCropEdge(page: Page, edge: string, deltaX: number, deltaY: number) {
   const box = await page.getByRole('slider', { name: `Crop ${edge} edge` }).boundingBox();
   if (!box) throw new Error(`The ${edge} crop handle is not visible`);
-  await dragPointer(page, box.x + box.width / 2, box.y + box.height / 2, deltaX, deltaY);
+  await dragByTouch(page, box.x + box.width / 2, box.y + box.height / 2, deltaX, deltaY);
 }
 
 test('expenses tab', async ({ page }) => {
@@ -42,7 +41,7 @@ test('expenses tab', async ({ page }) => {
   await captureScreen(page, 'expenses-tab');
 
   const box = await page.getByText('Ground transport').boundingBox();
-  await dragPointer(page, 300, (box?.y ?? 0) + 10, -200, 0);
+  await dragByTouch(page, 300, (box?.y ?? 0) + 10, -200, 0);
   await page.waitForTimeout(600);
   await page.screenshot({ path: 'screenshots/expenses-swipe.light.png' });
   await page.getByText('Move', { exact: true }).first().click();
@@ -74,6 +73,7 @@ test('receipt capture', async ({ page }) => {
   await openPreview(page);
   await pressTab(page, 'Expenses');
   await pressButton(page, 'Add expense');
+  await page.getByRole('button', { name: 'Capture receipt' }).waitFor();
   await captureScreen(page, 'expenses-editor-new');
   await fillField(page, 'Amount', '1,486.20');
   await pressButton(page, 'Type: Choose');
@@ -174,10 +174,12 @@ test('closed trip with long content', async ({ page }) => {
   await page.getByText('Unfinished', { exact: true }).waitFor();
   await captureScreen(page, 'expenses-trip-long');
   await pressButton(page, /^Maintenance/);
+  await page.getByRole('button', { name: 'Receipt page 1' }).waitFor();
   await captureScreen(page, 'expenses-editor-long');
   await pressButton(page, 'Receipt page 1');
   await captureScreen(page, 'expenses-viewer-missing');
   await openScreen(page, []);
   await pressTab(page, 'Expenses');
+  await page.getByText('Ground transport').waitFor();
   await captureScreen(page, 'expenses-tab-long');
 });

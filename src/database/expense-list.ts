@@ -131,7 +131,7 @@ export async function listExpensePage(
 }
 
 /** A new expense that exists only as a form draft, possibly with a receipt. */
-export type UnfinishedExpense = {
+type UnfinishedExpense = {
   id: string;
   title: string;
   tripId: string | null;

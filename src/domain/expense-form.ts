@@ -43,8 +43,7 @@ export type ExpenseFormValues = PaymentValues & {
   note: string;
 };
 
-export type NewExpenseDefaults = PaymentValues &
-  Pick<ExpenseFormValues, 'currency' | 'date' | 'tripId'>;
+type NewExpenseDefaults = PaymentValues & Pick<ExpenseFormValues, 'currency' | 'date' | 'tripId'>;
 
 export function getNewExpenseFormValues(defaults: NewExpenseDefaults): ExpenseFormValues {
   return {
@@ -173,7 +172,7 @@ const detailsSchema = yup.object({
   note: createOptionalTextSchema('Note', TEXT_LIMITS.sentence),
 });
 
-export type ParsedExpenseForm = yup.InferType<typeof detailsSchema> &
+type ParsedExpenseForm = yup.InferType<typeof detailsSchema> &
   (
     | { quantityUnit: null; amount: number }
     | { quantityUnit: QuantityUnit; quantity: number; rate: number }

@@ -8,7 +8,7 @@ export type CropRectangle = Record<CropEdge, number>;
 /** A clockwise rotation, then a crop. */
 export type ImageEdit = { rotationDegrees: number; crop: CropRectangle };
 
-export type PixelRectangle = ImageSize & { originX: number; originY: number };
+type PixelRectangle = ImageSize & { originX: number; originY: number };
 
 export const NO_IMAGE_EDIT: ImageEdit = {
   rotationDegrees: 0,

@@ -7,7 +7,7 @@ import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
 import { useTripPicker } from './use-trip-picker';
 
-export type ExpenseKey = { id: string; tripId: string | null };
+type ExpenseKey = { id: string; tripId: string | null };
 
 /** Returns a function that gives the swipe actions of a stored or an unfinished expense. */
 export function useExpenseActions(): (expense: ExpenseKey) => SwipeAction[] {

@@ -16,11 +16,14 @@ type Props = {
   itemLabel: string;
   photos: Photo[];
   initialPhoto: Photo;
+  /** Hides Crop, Replace and Delete, as for the squawks of a closed trip. */
+  isReadOnly?: boolean;
   onClose(request: ViewerRequest | null): void;
 };
 
 /** Shows one page at a time with zoom. It closes with the action that the pilot chose. */
-export function PhotoViewer({ itemLabel, photos, initialPhoto, onClose }: Props): ReactNode {
+export function PhotoViewer(props: Props): ReactNode {
+  const { itemLabel, photos, initialPhoto, isReadOnly, onClose } = props;
   const [photo, setPhoto] = useState(initialPhoto);
   const zoomRef = useRef<ZoomControls>(null);
   const uris = usePhotoUris(photo.id);
@@ -57,7 +60,7 @@ export function PhotoViewer({ itemLabel, photos, initialPhoto, onClose }: Props)
               icon="image-outline"
               tone="danger"
               title="Photo missing"
-              message="Its file is no longer on this device. Replace it, or send the report without it."
+              message="Its file is no longer on this device. Reports can still be sent without it."
             />
           )}
         </>
@@ -83,27 +86,29 @@ export function PhotoViewer({ itemLabel, photos, initialPhoto, onClose }: Props)
               />
             </View>
           )}
-          <View style={styles.actions}>
-            <Button
-              label="Crop"
-              icon="crop-outline"
-              variant="text"
-              isDisabled={!uris}
-              onPress={() => onClose({ action: 'crop', photo })}
-            />
-            <Button
-              label="Replace"
-              icon="camera-outline"
-              variant="text"
-              onPress={() => onClose({ action: 'replace', photo })}
-            />
-            <Button
-              label="Delete"
-              icon="trash-outline"
-              variant="dangerText"
-              onPress={() => onClose({ action: 'delete', photo })}
-            />
-          </View>
+          {!isReadOnly && (
+            <View style={styles.actions}>
+              <Button
+                label="Crop"
+                icon="crop-outline"
+                variant="text"
+                isDisabled={!uris}
+                onPress={() => onClose({ action: 'crop', photo })}
+              />
+              <Button
+                label="Replace"
+                icon="camera-outline"
+                variant="text"
+                onPress={() => onClose({ action: 'replace', photo })}
+              />
+              <Button
+                label="Delete"
+                icon="trash-outline"
+                variant="dangerText"
+                onPress={() => onClose({ action: 'delete', photo })}
+              />
+            </View>
+          )}
         </>
       }
     />
