@@ -87,6 +87,7 @@ test('squawks', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
+  await page.getByText(/^As they stood/).waitFor();
   await captureScreen(page, 'maintenance-squawks-closed-trip');
   await pressButton(page, 'Back');
   await page.getByRole('img', { name: /240|241/ }).scrollIntoViewIfNeeded();
@@ -195,5 +196,6 @@ test('trends of four engines', async ({ page }) => {
   await captureScreen(page, 'maintenance-trend-entry-four-engines');
   await pressButton(page, 'Back');
   await pressButton(page, 'Send trend data');
+  await page.getByLabel('Engine rows: 4').waitFor();
   await captureScreen(page, 'maintenance-trend-export-trip');
 });
