@@ -4,6 +4,7 @@ import { calculateFlightHourTenths, type Leg } from '@/domain/leg';
 import { RuleError } from '@/domain/rule-error';
 import type { Reader, Transaction } from './database';
 import { deleteDraft } from './form-drafts';
+import { alignLegReadings } from './trend-readings';
 import { getDraftTrip } from './trips';
 
 type LegKey = Pick<Leg, 'id' | 'tripId'>;
@@ -83,6 +84,7 @@ export async function saveLeg(transaction: Transaction, leg: Leg): Promise<void>
      SELECT :id, value, key FROM json_each(:passengerIdsJson)`,
     { id: leg.id, passengerIdsJson: JSON.stringify(leg.passengerIds) },
   );
+  await alignLegReadings(transaction, leg);
 }
 
 export async function getLeg(reader: Reader, { id, tripId }: LegKey): Promise<Leg> {

@@ -55,7 +55,7 @@ export type Leg = LegTimes & {
   oilAddedTenths: (number | null)[];
 };
 
-export type LegTotals = CounterUsage & { blockHourTenths: number };
+type LegTotals = CounterUsage & { blockHourTenths: number };
 
 function calculateHourTenths(
   startMinutes: number | null,

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { updateSettings } from '@/database/settings';
 import { getTripSheet } from '@/database/trip-sheet';
 import {
@@ -87,7 +86,6 @@ it('attaches a MyFlightbook file of a date range', async () => {
 it('leaves the trip Closed, with no send recorded', async () => {
   const app = await renderLogbook();
   await sendByEmail(app);
-  if (Platform.OS === 'android') await pressButton(/^Yes/);
 
   expect(await app.read((reader) => getTripSheet(reader, app.seeded))).toMatchObject({
     status: 'Closed',
