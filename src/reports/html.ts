@@ -15,7 +15,7 @@ function serializeContent(content: HtmlContent): string {
 }
 
 /** A template tag that escapes each interpolated value, unless that value is Html. */
-export function markup(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
+export function buildHtml(literals: TemplateStringsArray, ...values: HtmlContent[]): Html {
   return new Html(
     literals.map((literal, index) => literal + serializeContent(values[index] ?? null)).join(''),
   );

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { type Html, type HtmlContent, markup } from './html';
+import { type Html, type HtmlContent, buildHtml } from './html';
 
 /** About a third of a page, in rows of one line. */
 const MAX_BLOCK_HEIGHT = 11;
@@ -28,11 +28,11 @@ type Table<Row> = {
 
 /** A block never breaks across pages, unless it is taller than one. */
 export function renderBlock(content: HtmlContent): Html {
-  return markup`<div class="block">${content}</div>`;
+  return buildHtml`<div class="block">${content}</div>`;
 }
 
 export function renderLines(lines: HtmlContent[]): Html {
-  return markup`${lines.map((line) => markup`<div>${line}</div>`)}`;
+  return buildHtml`${lines.map((line) => buildHtml`<div>${line}</div>`)}`;
 }
 
 function splitRows<Row>({ rows, getNote }: Table<Row>): Row[][] {
@@ -62,8 +62,8 @@ function renderCells<Row>(
 ): Html[] {
   return columns.map((column) =>
     column.isNumeric
-      ? markup`<td class="number">${getContent(column)}</td>`
-      : markup`<td>${getContent(column)}</td>`,
+      ? buildHtml`<td class="number">${getContent(column)}</td>`
+      : buildHtml`<td>${getContent(column)}</td>`,
   );
 }
 
@@ -71,16 +71,17 @@ function renderHead<Row>(columns: Column<Row>[]): Html {
   const totalWidth = sumBy(columns, 'width');
   const cells = columns.map(({ label, unit, width, isNumeric }) => {
     const percentage = ((100 * width) / totalWidth).toFixed(2);
-    return markup`<th class="${isNumeric ? 'number' : ''}" style="width: ${percentage}%">
-      ${label}${unit !== undefined && markup`<div class="unit">${unit}</div>`}</th>`;
+    return buildHtml`<th class="${isNumeric ? 'number' : ''}" style="width: ${percentage}%">
+      ${label}${unit !== undefined && buildHtml`<div class="unit">${unit}</div>`}</th>`;
   });
-  return markup`<thead><tr>${cells}</tr></thead>`;
+  return buildHtml`<thead><tr>${cells}</tr></thead>`;
 }
 
 function renderRow<Row>(columns: Column<Row>[], row: Row, note: string | null): Html {
   const noteRow =
-    note && markup`<tr><td></td><td class="note" colspan="${columns.length - 1}">${note}</td></tr>`;
-  return markup`<tbody><tr>${renderCells(columns, (column) => column.getCell(row))}</tr>${noteRow}</tbody>`;
+    note &&
+    buildHtml`<tr><td></td><td class="note" colspan="${columns.length - 1}">${note}</td></tr>`;
+  return buildHtml`<tbody><tr>${renderCells(columns, (column) => column.getCell(row))}</tr>${noteRow}</tbody>`;
 }
 
 /** Returns blocks that each have the header row, since iOS does not repeat it on a new page. */
@@ -90,12 +91,12 @@ export function renderTable<Row>(table: Table<Row>): Html[] {
   );
   const totalRow =
     columns.some(({ total }) => total) &&
-    markup`<tbody class="total"><tr>${renderCells(columns, ({ total }) => total ?? null)}</tr></tbody>`;
+    buildHtml`<tbody class="total"><tr>${renderCells(columns, ({ total }) => total ?? null)}</tr></tbody>`;
 
   return splitRows(table).map((rows, index, blocks) =>
     renderBlock([
-      index === 0 ? markup`<h2>${table.title}</h2>` : markup`<div class="continued"></div>`,
-      markup`<table>${renderHead(columns)}
+      index === 0 ? buildHtml`<h2>${table.title}</h2>` : buildHtml`<div class="continued"></div>`,
+      buildHtml`<table>${renderHead(columns)}
         ${rows.map((row) => renderRow(columns, row, table.getNote?.(row) ?? null))}
         ${index === blocks.length - 1 && totalRow}</table>`,
     ]),

@@ -1,7 +1,7 @@
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
 import type { PageLayout } from '@/services/printer';
-import { type Html, markup } from './html';
+import { type Html, buildHtml } from './html';
 import { convertPointsToPixels } from './page-layout';
 import { getReceiptLabels, type ReportOptions } from './report-photos';
 import { createReportStyles } from './report-styles';
@@ -23,7 +23,7 @@ type RenderSettings = {
 function renderFooter(sheet: TripSheet, options: ReportOptions): Html {
   const hasReceipts = getReceiptLabels(sheet.expenses).size > 0;
   const receiptNote = options.includesReceipts ? 'Receipts follow' : 'Receipt images not included';
-  return markup`<footer>
+  return buildHtml`<footer>
     <span>Tailsheet · Times in UTC · Not a substitute for the aircraft's maintenance records</span>
     <span>${joinDetails(`Trip ${sheet.tripNumber}`, hasReceipts && receiptNote)}</span>
   </footer>`;
@@ -44,7 +44,7 @@ export function renderTripReport(
     ...renderExpenses(sheet),
   ];
   // The last block reserves the footer's space, so that the footer is never alone on a page.
-  return markup`<!DOCTYPE html>
+  return buildHtml`<!DOCTYPE html>
 <html lang="en">
 <head>
   <meta charset="utf-8">

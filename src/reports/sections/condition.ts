@@ -3,7 +3,7 @@ import { type ChecklistEntry, listOpenEntries } from '@/domain/checklist';
 import { formatDate, formatUtcDateTime, getUtcDate } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
-import { type Html, markup } from '../html';
+import { type Html, buildHtml } from '../html';
 import { getSquawkPhotoLabels } from '../report-photos';
 import { renderBlock } from '../report-table';
 
@@ -11,8 +11,8 @@ import { renderBlock } from '../report-table';
 const MAX_PAIRED_TEXT_LENGTH = 400;
 
 function renderSquawks(sheet: TripSheet): Html[] {
-  const heading = markup`<h2>Squawks</h2>`;
-  if (sheet.squawks.length === 0) return [renderBlock([heading, markup`<p>None.</p>`])];
+  const heading = buildHtml`<h2>Squawks</h2>`;
+  if (sheet.squawks.length === 0) return [renderBlock([heading, buildHtml`<p>None.</p>`])];
   const photoLabels = getSquawkPhotoLabels(sheet);
 
   return sheet.squawks.map((squawk, index) => {
@@ -24,7 +24,7 @@ function renderSquawks(sheet: TripSheet): Html[] {
     );
     return renderBlock([
       index === 0 && heading,
-      markup`<p><b class="${isGrounding && 'alert'}">${joinDetails(severity, status, system)}</b></p>
+      buildHtml`<p><b class="${isGrounding && 'alert'}">${joinDetails(severity, status, system)}</b></p>
         <div class="text">${description} <span class="muted">${notes}</span></div>`,
     ]);
   });
@@ -40,12 +40,12 @@ function renderPostflight(entries: ChecklistEntry[]): Html | null {
   const doneEntries = entries.filter(({ doneAt }) => doneAt !== null);
   const lastDoneAt = Math.max(...doneEntries.map(({ doneAt }) => doneAt ?? 0));
   const isOpen = openEntries.length > 0;
-  return renderBlock(markup`<h2>Postflight</h2>
+  return renderBlock(buildHtml`<h2>Postflight</h2>
     <p><b>${isOpen ? 'Closed with open checklist' : 'Complete'}: ${doneEntries.length} of ${entries.length} done</b></p>
-    ${isOpen && markup`<div>Open: ${joinEntryTexts(openEntries)}</div>`}
+    ${isOpen && buildHtml`<div>Open: ${joinEntryTexts(openEntries)}</div>`}
     ${
       doneEntries.length > 0 &&
-      markup`<div class="muted">Done by ${formatUtcDateTime(lastDoneAt)}: ${joinEntryTexts(doneEntries)}</div>`
+      buildHtml`<div class="muted">Done by ${formatUtcDateTime(lastDoneAt)}: ${joinEntryTexts(doneEntries)}</div>`
     }`);
 }
 
@@ -59,5 +59,5 @@ export function renderCondition(sheet: TripSheet): Html[] {
     ({ system, description }) => (system + description).length,
   );
   if (textLength > MAX_PAIRED_TEXT_LENGTH) return [...squawks, postflight];
-  return [markup`<div class="pair"><div>${squawks}</div>${postflight}</div>`];
+  return [buildHtml`<div class="pair"><div>${squawks}</div>${postflight}</div>`];
 }

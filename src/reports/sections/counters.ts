@@ -2,7 +2,7 @@ import { listDifferenceLabels } from '@/domain/counter-differences';
 import { COMPONENT_LABELS, type Counter, findCounter, subtractCounters } from '@/domain/counters';
 import { formatDecimal } from '@/domain/decimal';
 import { calculateProposedEndCounters, type TripSheet } from '@/domain/trip';
-import { type Html, markup } from '../html';
+import { type Html, buildHtml } from '../html';
 import { type Column, renderBlock, renderTable } from '../report-table';
 
 type CounterRow = { begin: Counter; end: Counter };
@@ -27,14 +27,14 @@ function createColumns(
     {
       ...common,
       label: `End ${name}`,
-      getCell: ({ end }) => markup`<b>${formatDecimal(end[key], fractionDigits)}</b>`,
+      getCell: ({ end }) => buildHtml`<b>${formatDecimal(end[key], fractionDigits)}</b>`,
     },
   ];
 }
 
 function renderDifferences(label: string, differences: Counter[]): Html | null {
   const text = listDifferenceLabels(differences).join('; ');
-  return text ? markup`<p class="muted"><b>${label}:</b> ${text}</p>` : null;
+  return text ? buildHtml`<p class="muted"><b>${label}:</b> ${text}</p>` : null;
 }
 
 export function renderCounters(sheet: TripSheet): Html {

@@ -7,7 +7,7 @@ import { formatAmount, type Money, sumByCurrency } from '@/domain/money';
 import { calculateDueToPilot, subtractPayments } from '@/domain/reimbursement';
 import { joinDetails } from '@/domain/text';
 import { getTripDateRange, type TripSheet } from '@/domain/trip';
-import { type Html, markup } from '../html';
+import { type Html, buildHtml } from '../html';
 import { getReceiptLabels } from '../report-photos';
 import { renderBlock, renderLines, renderTable } from '../report-table';
 
@@ -84,10 +84,10 @@ function renderSubtotals(title: string, currency: string, subtotals: Subtotal[])
       label,
       amountMinorUnits,
       isStrong,
-    }) => markup`<tbody class="${isStrong ? 'strong' : ''}"><tr>
+    }) => buildHtml`<tbody class="${isStrong ? 'strong' : ''}"><tr>
       <td>${label}</td><td class="number">${formatAmount({ currency, amountMinorUnits })}</td></tr></tbody>`,
   );
-  return markup`<div><table>
+  return buildHtml`<div><table>
     <thead><tr><th style="width: 55%">${title}</th><th class="number">${currency}</th></tr></thead>${rows}
   </table></div>`;
 }
@@ -95,7 +95,7 @@ function renderSubtotals(title: string, currency: string, subtotals: Subtotal[])
 function renderCurrencyTotals(sheet: TripSheet, currency: string): Html {
   const expenses = sheet.expenses.filter((expense) => expense.currency === currency);
   const payments = sheet.payments.filter((payment) => payment.currency === currency);
-  return markup`<div class="pair totals">
+  return buildHtml`<div class="pair totals">
     ${renderSubtotals('By category', currency, listSubtotals(expenses, 'category'))}
     ${renderSubtotals('By payment type', currency, listSubtotals(expenses, 'paymentTypeName'))}
     ${renderSubtotals('Total', currency, listBalances(expenses, payments))}
@@ -103,9 +103,9 @@ function renderCurrencyTotals(sheet: TripSheet, currency: string): Html {
 }
 
 export function renderExpenses(sheet: TripSheet): Html[] {
-  if (sheet.expenses.length === 0) return [renderBlock(markup`<h2>Expenses</h2><p>None.</p>`)];
+  if (sheet.expenses.length === 0) return [renderBlock(buildHtml`<h2>Expenses</h2><p>None.</p>`)];
   const totalBlocks = sumByCurrency(sheet.expenses).map(({ currency }) =>
-    renderBlock([markup`<h2>Totals in ${currency}</h2>`, renderCurrencyTotals(sheet, currency)]),
+    renderBlock([buildHtml`<h2>Totals in ${currency}</h2>`, renderCurrencyTotals(sheet, currency)]),
   );
   return [...renderExpenseTable(sheet), ...totalBlocks];
 }

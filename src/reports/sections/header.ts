@@ -4,19 +4,21 @@ import { calculateBlockHourTenths, calculateLegTotals } from '@/domain/leg';
 import { formatMoney, sumByCurrency } from '@/domain/money';
 import { calculateDueToPilot } from '@/domain/reimbursement';
 import { getTripDateRange, type TripSheet } from '@/domain/trip';
-import { type Html, markup } from '../html';
+import { type Html, buildHtml } from '../html';
 
 const MAX_LARGE_VALUE_LENGTH = 12;
 
 function renderParty(label: string, name: string | null): Html | null {
-  return name === null ? null : markup`<div><div class="label">${label}</div><b>${name}</b></div>`;
+  return name === null
+    ? null
+    : buildHtml`<div><div class="label">${label}</div><b>${name}</b></div>`;
 }
 
 function renderMetric(label: string, values: string[]): Html | null {
   if (values.length === 0) return null;
   const isCompact = values.length > 1 || values.join('').length > MAX_LARGE_VALUE_LENGTH;
-  return markup`<div class="${isCompact && 'compact'}">
-    ${values.map((value) => markup`<b>${value}</b>`)}<span class="muted">${label}</span></div>`;
+  return buildHtml`<div class="${isCompact && 'compact'}">
+    ${values.map((value) => buildHtml`<b>${value}</b>`)}<span class="muted">${label}</span></div>`;
 }
 
 export function renderHeader(sheet: TripSheet): Html {
@@ -24,7 +26,7 @@ export function renderHeader(sheet: TripSheet): Html {
   const dateRange = getTripDateRange(legs);
   const totals = calculateLegTotals(legs);
   const hasBlockTime = legs.some((leg) => calculateBlockHourTenths(leg) !== null);
-  return markup`
+  return buildHtml`
     <header>
       <div>
         <div class="label">Trip sheet and expense report</div>

@@ -15,7 +15,7 @@ import {
   type LegTimes,
 } from '@/domain/leg';
 import type { TripSheet } from '@/domain/trip';
-import { type Html, type HtmlContent, markup } from '../html';
+import { type Html, type HtmlContent, buildHtml } from '../html';
 import { hasCustomCycles, listPassengerNames } from '../leg-values';
 import { type Column, renderLines, renderTable } from '../report-table';
 
@@ -26,7 +26,7 @@ const NUMBER_COLUMN: Column<NumberedLeg> = { label: '#', width: 32, getCell: (le
 function renderTime(minutes: number | null): HtmlContent {
   if (minutes === null) return null;
   const dayOffset = getDayOffset(minutes);
-  return [formatClockTime(minutes), dayOffset > 0 && markup`<sup>+${dayOffset}</sup>`];
+  return [formatClockTime(minutes), dayOffset > 0 && buildHtml`<sup>+${dayOffset}</sup>`];
 }
 
 function createTimeColumn(label: string, key: keyof LegTimes): Column<Leg> {
@@ -95,9 +95,9 @@ function renderPassengers(sheet: TripSheet, legs: NumberedLeg[]): Html[] {
   );
   const sentences = Object.entries(groups).map(([names, group]) => {
     const numbers = group.map((leg) => leg.number).join(', ');
-    return markup`<b>${group.length > 1 ? 'Legs' : 'Leg'} ${numbers}:</b> ${names} `;
+    return buildHtml`<b>${group.length > 1 ? 'Legs' : 'Leg'} ${numbers}:</b> ${names} `;
   });
-  return sentences.length > 0 ? [markup`<p class="muted">${sentences}</p>`] : [];
+  return sentences.length > 0 ? [buildHtml`<p class="muted">${sentences}</p>`] : [];
 }
 
 function renderLegDetails(legs: NumberedLeg[], engineCount: number): Html[] {
@@ -149,7 +149,7 @@ function renderRemarks(legs: NumberedLeg[]): Html[] {
   return legs
     .filter((leg) => leg.remarks !== null)
     .map(
-      (leg, index) => markup`<div class="block">${index === 0 && markup`<h2>Remarks</h2>`}
+      (leg, index) => buildHtml`<div class="block">${index === 0 && buildHtml`<h2>Remarks</h2>`}
         <p class="text"><b>Leg ${leg.number} · ${formatLegRoute(leg)}:</b> ${leg.remarks}</p></div>`,
     );
 }

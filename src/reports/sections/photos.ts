@@ -3,7 +3,7 @@ import { formatDate } from '@/domain/dates';
 import type { Photo } from '@/domain/photo';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
-import { type Html, markup } from '../html';
+import { type Html, buildHtml } from '../html';
 import { getReceiptLabels, getSquawkPhotoLabels, type ReportOptions } from '../report-photos';
 import { renderBlock } from '../report-table';
 import { formatAmountWithCode } from './expenses';
@@ -55,15 +55,15 @@ function listSquawkFigures(sheet: TripSheet): Figure[] {
 
 function renderImage({ photo, title }: Figure, { images, maxHeight }: ImageSettings): Html {
   const base64 = images.get(photo.id);
-  if (base64 === undefined) return markup`<div class="missing muted">Image missing</div>`;
+  if (base64 === undefined) return buildHtml`<div class="missing muted">Image missing</div>`;
   const scale = Math.min(MAX_IMAGE_WIDTH / photo.width, maxHeight / photo.height);
-  return markup`<img alt="${title}" width="${Math.ceil(photo.width * scale)}"
+  return buildHtml`<img alt="${title}" width="${Math.ceil(photo.width * scale)}"
     height="${Math.ceil(photo.height * scale)}" src="data:image/jpeg;base64,${base64}">`;
 }
 
 function renderFigure(figure: Figure | undefined, settings: ImageSettings): Html {
-  if (!figure) return markup`<div></div>`;
-  return markup`<div><figure>
+  if (!figure) return buildHtml`<div></div>`;
+  return buildHtml`<div><figure>
     <figcaption>
       <div><b>${figure.title}</b><b>${figure.amount}</b></div>
       <div class="muted">${figure.detail}</div>
@@ -75,8 +75,8 @@ function renderFigure(figure: Figure | undefined, settings: ImageSettings): Html
 function renderFigures(title: string, figures: Figure[], settings: ImageSettings): Html[] {
   return chunk(figures, 2).map(([left, right], index) =>
     renderBlock([
-      index === 0 && markup`<h2>${title}</h2>`,
-      markup`<div class="pair">${renderFigure(left, settings)}${renderFigure(right, settings)}</div>`,
+      index === 0 && buildHtml`<h2>${title}</h2>`,
+      buildHtml`<div class="pair">${renderFigure(left, settings)}${renderFigure(right, settings)}</div>`,
     ]),
   );
 }
@@ -92,7 +92,7 @@ export function renderPhotos(
   const rowCount = Math.ceil(receipts.length / 2) + Math.ceil(squawkPhotos.length / 2);
   if (rowCount === 0) return null;
   const maxHeight = rowCount === 1 ? MAX_SINGLE_ROW_IMAGE_HEIGHT : MAX_IMAGE_HEIGHT;
-  return markup`<section class="photos">
+  return buildHtml`<section class="photos">
     ${renderFigures('Receipts', receipts, { images, maxHeight })}
     ${renderFigures('Squawk photos', squawkPhotos, { images, maxHeight })}
   </section>`;
