@@ -1,3 +1,8 @@
+import { getAircraft, saveTypedCounters } from '@/database/aircraft';
+import type { Transaction } from '@/database/database';
+import { getTripSheet } from '@/database/trip-sheet';
+import { type Counter, getAirframeCounter, listComponents } from '@/domain/counters';
+import type { TripHeader } from '@/domain/trip';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -5,11 +10,6 @@ import {
   insertTripFixture,
 } from '../dev/fixtures';
 import { openTestContext } from './test-services';
-import { getAircraft, saveTypedCounters } from '@/database/aircraft';
-import type { Transaction } from '@/database/database';
-import { getTripSheet } from '@/database/trip-sheet';
-import { type Counter, getAirframeCounter, listComponents } from '@/domain/counters';
-import type { TripHeader } from '@/domain/trip';
 
 /** The same values for the airframe and both engines of the aircraft fixture. */
 export function createUniformCounters(hourTenths: number, cycles = 900): Counter[] {

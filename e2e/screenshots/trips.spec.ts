@@ -137,6 +137,7 @@ test('trip with long content', async ({ page }) => {
   await pressButton(page, 'Close trip');
   await captureScreen(page, 'trips-close-discard');
   await pressButton(page, 'Replace and close');
+  await page.getByRole('button', { name: 'Send report' }).waitFor();
   await captureScreen(page, 'trips-closed-long');
   await pressButton(page, 'Back');
   await captureScreen(page, 'trips-list-long');

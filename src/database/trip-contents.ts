@@ -1,5 +1,5 @@
-import type { Reader, SqlRow } from './database';
 import type { TripContents } from '@/domain/trip-changes';
+import type { Reader, SqlRow } from './database';
 
 export async function getTripContents(reader: Reader, tripId: string): Promise<TripContents> {
   const row = await reader.getOne<SqlRow<TripContents>>(

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
+import { addCounters } from '@/domain/counters';
+import { RuleError } from '@/domain/rule-error';
+import { calculateProposedEndCounters } from '@/domain/trip';
 import { insertLegFixture, insertTripFixture } from '../../dev/fixtures';
 import { createUniformCounters, openTripStore, type TripStore } from '../../test/trip-store';
 import { getAircraftCounters } from './aircraft-counters';
 import { resetBeginCounters, saveBeginCounters } from './trip-counters';
 import { closeTrip, reopenTrip } from './trip-lifecycle';
 import { deleteTrip } from './trips';
-import { addCounters } from '@/domain/counters';
-import { RuleError } from '@/domain/rule-error';
-import { calculateProposedEndCounters } from '@/domain/trip';
 
 type Totals = { hourTenths: number; cycles: number };
 

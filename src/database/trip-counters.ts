@@ -1,8 +1,8 @@
+import { areCountersEqual, type Counter, replaceCounters } from '@/domain/counters';
+import type { Trip, TripCounters } from '@/domain/trip';
 import { COMPONENT_ORDER, getAircraftCounters } from './aircraft-counters';
 import type { Reader, Transaction } from './database';
 import { getDraftTrip } from './trips';
-import { areCountersEqual, type Counter, replaceCounters } from '@/domain/counters';
-import type { Trip, TripCounters } from '@/domain/trip';
 
 type CounterKind = 'begin' | 'baseline' | 'end' | 'correction';
 

@@ -1,3 +1,7 @@
+import { listCloseChecks } from '@/domain/close-checks';
+import { describeOverride } from '@/domain/counter-differences';
+import type { FormKind } from '@/domain/form-draft';
+import { calculateProposedEndCounters } from '@/domain/trip';
 import { insertAircraftFixture, insertLegFixture, insertTripFixture } from '../../dev/fixtures';
 import { createUniformCounters, openTripStore, type TripStore } from '../../test/trip-store';
 import { getAircraft, saveAircraftDetails } from './aircraft';
@@ -7,10 +11,6 @@ import { recordSend } from './share-events';
 import { resetBeginCounters, saveBeginCounters } from './trip-counters';
 import { type CloseRequest, closeTrip, reopenTrip } from './trip-lifecycle';
 import { deleteTrip } from './trips';
-import { listCloseChecks } from '@/domain/close-checks';
-import { describeOverride } from '@/domain/counter-differences';
-import type { FormKind } from '@/domain/form-draft';
-import { calculateProposedEndCounters } from '@/domain/trip';
 
 let store: TripStore;
 let tripId: string;

@@ -1,10 +1,4 @@
 import isEqual from 'lodash/isEqual';
-import { setAircraftCounters } from './aircraft-counters';
-import type { Reader, Transaction } from './database';
-import { deleteDraft, listDraftsByParent } from './form-drafts';
-import { getTripCounters, setTripCounters } from './trip-counters';
-import { getTripSheet } from './trip-sheet';
-import { getDraftTrip, getTrip } from './trips';
 import { listOpenEntries } from '@/domain/checklist';
 import { listCloseChecks } from '@/domain/close-checks';
 import {
@@ -22,6 +16,12 @@ import {
   type Trip,
   type TripSnapshot,
 } from '@/domain/trip';
+import { setAircraftCounters } from './aircraft-counters';
+import type { Reader, Transaction } from './database';
+import { deleteDraft, listDraftsByParent } from './form-drafts';
+import { getTripCounters, setTripCounters } from './trip-counters';
+import { getTripSheet } from './trip-sheet';
+import { getDraftTrip, getTrip } from './trips';
 
 export type CloseRequest = {
   tripId: string;

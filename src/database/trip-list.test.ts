@@ -1,3 +1,5 @@
+import type { ExpenseInput } from '@/domain/expense';
+import type { Leg } from '@/domain/leg';
 import {
   insertAircraftFixture,
   insertExpenseFixture,
@@ -10,8 +12,6 @@ import { saveDraft } from './form-drafts';
 import { listTrips, type TripFilter } from './trip-list';
 import { deletePayments, markTripPaid } from './trip-payments';
 import { getOwedSummary, getTripsSummary } from './trip-summary';
-import type { ExpenseInput } from '@/domain/expense';
-import type { Leg } from '@/domain/leg';
 
 let store: TripStore;
 let tripId: string;

@@ -1,11 +1,11 @@
 import uniq from 'lodash/uniq';
-import type { Reader } from './database';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import type { CalendarDate } from '@/domain/dates';
 import { sumByCurrency } from '@/domain/money';
 import { normalizeSearchText } from '@/domain/text';
 import { isChangedSinceSent, type TripStatus } from '@/domain/trip';
 import { formatTripRoute, type TripListing } from '@/domain/trip-listing';
+import type { Reader } from './database';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 export type TripFilter = {
   /** Each word must be in the tail, an airport, the client or the number. */

@@ -1,5 +1,5 @@
-import type { Reader, Transaction } from './database';
 import { getLocalDate, type Instant } from '@/domain/dates';
+import type { Reader, Transaction } from './database';
 
 function getYear(now: Instant): number {
   return Number(getLocalDate(now).slice(0, 4));

@@ -1,9 +1,9 @@
+import type { Instant } from '@/domain/dates';
+import type { TripHeaderOffer } from '@/domain/trip-form';
 import type { Reader } from './database';
 import { findPilot } from './people';
 import { getSettings } from './settings';
 import { getNextTripNumber } from './trip-numbers';
-import type { Instant } from '@/domain/dates';
-import type { TripHeaderOffer } from '@/domain/trip-form';
 
 type LastHeader = Omit<TripHeaderOffer, 'tripNumber'>;
 

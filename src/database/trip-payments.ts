@@ -1,10 +1,10 @@
-import type { Reader, Transaction } from './database';
-import { listTripExpenses } from './expenses';
-import { getTrip } from './trips';
 import { type CalendarDate, getLocalDate } from '@/domain/dates';
 import { calculateDueToPilot, subtractPayments } from '@/domain/reimbursement';
 import { RuleError } from '@/domain/rule-error';
 import type { TripPayment } from '@/domain/trip';
+import type { Reader, Transaction } from './database';
+import { listTripExpenses } from './expenses';
+import { getTrip } from './trips';
 
 export function listTripPayments(reader: Reader, tripId: string): Promise<TripPayment[]> {
   return reader.getAll(

@@ -1,3 +1,4 @@
+import type { Trip, TripSheet, TripSnapshot } from '@/domain/trip';
 import { getAircraft } from './aircraft';
 import { listChecklistEntries } from './checklists';
 import type { Reader } from './database';
@@ -11,7 +12,6 @@ import { listTripReadings } from './trend-readings';
 import { getTripCounters } from './trip-counters';
 import { listTripPayments } from './trip-payments';
 import { findTrip, getTrip } from './trips';
-import type { Trip, TripSheet, TripSnapshot } from '@/domain/trip';
 
 async function findStoredSnapshot(reader: Reader, tripId: string): Promise<TripSnapshot | null> {
   const row = await reader.getFirst<{ snapshotJson: string }>(

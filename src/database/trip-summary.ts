@@ -1,15 +1,15 @@
-import type { Reader } from './database';
-import { listLegs } from './legs';
 import { type CalendarDate, getUtcDate, type Instant } from '@/domain/dates';
 import type { FormDraft } from '@/domain/form-draft';
 import type { Leg } from '@/domain/leg';
 import { type Money, sumByCurrency } from '@/domain/money';
+import type { Reader } from './database';
+import { listLegs } from './legs';
 
 const MAX_UNDERWAY_TRIP_COUNT = 20;
 
 export type OwedSummary = { owedTotals: Money[]; owedTripCount: number };
 
-export type TripsSummary = OwedSummary & {
+type TripsSummary = OwedSummary & {
   /** The first day of the UTC month of flightHourTenths and legCount. */
   month: CalendarDate;
   flightHourTenths: number;
@@ -57,7 +57,7 @@ export function listUnstoredTripDrafts(reader: Reader): Promise<FormDraft[]> {
   );
 }
 
-export type UnderwayTrip = { tripId: string; registration: string; legs: Leg[] };
+type UnderwayTrip = { tripId: string; registration: string; legs: Leg[] };
 
 /** Lists the newest Drafts that have a leg without an In time. */
 export async function listUnderwayTrips(reader: Reader): Promise<UnderwayTrip[]> {

@@ -1,3 +1,6 @@
+import type { AircraftDetails } from '@/domain/aircraft';
+import { isChangedSinceSent, type TripHeader } from '@/domain/trip';
+import { describeTripDeletion } from '@/domain/trip-changes';
 import {
   insertAircraftFixture,
   insertExpenseFixture,
@@ -13,18 +16,11 @@ import { markItemsDone, saveChecklistItem } from './checklists';
 import { savePaymentType } from './expense-types';
 import { findExpense } from './expenses';
 import { deleteLeg } from './legs';
-import { setLibraryEntryArchived } from './library';
 import { savePassenger, savePilot } from './people';
-import { updateSettings } from './settings';
 import { recordSend } from './share-events';
 import { getTripContents } from './trip-contents';
 import { saveBeginCounters } from './trip-counters';
-import { getNextTripNumber } from './trip-numbers';
-import { getNewTripOffer } from './trip-offer';
 import { deleteTrip, getTrip, saveTripHeader } from './trips';
-import type { AircraftDetails } from '@/domain/aircraft';
-import { isChangedSinceSent, type TripHeader } from '@/domain/trip';
-import { describeTripDeletion } from '@/domain/trip-changes';
 
 let store: TripStore;
 let aircraftId: string;
@@ -268,62 +264,5 @@ describe('deleting a trip', () => {
         "1 open squawk will stay on the aircraft.\nThe aircraft's totals are not rolled back.\n" +
         "This can't be undone.",
     );
-  });
-});
-
-describe('the next trip number', () => {
-  function readNextNumber(now = store.services.clock.now) {
-    return store.read((reader) => getNextTripNumber(reader, now));
-  }
-
-  it('is not that of a deleted trip', async () => {
-    await runDelete();
-
-    expect(await readNextNumber()).toBe('2027-002');
-  });
-
-  it('continues from a higher typed number', async () => {
-    await updateHeader({ tripNumber: '2027-040' });
-
-    expect(await readNextNumber()).toBe('2027-041');
-  });
-
-  it('starts again in a new year', async () => {
-    expect(await readNextNumber(Date.parse('2028-02-01T12:00Z'))).toBe('2028-001');
-  });
-});
-
-describe('the offer for a new trip', () => {
-  function readOffer() {
-    return store.read((reader) => getNewTripOffer(reader, store.services.clock.now));
-  }
-
-  function insertOwnPilot() {
-    return store.write(async (transaction) => {
-      const ownPilotId = await insertPilotFixture(transaction, 'Alex Moran');
-      await updateSettings(transaction, { ownPilotId });
-      return ownPilotId;
-    });
-  }
-
-  it('omits an archived aircraft', async () => {
-    await store.write((transaction) =>
-      setLibraryEntryArchived(transaction, 'aircraft', aircraftId, true),
-    );
-
-    expect((await readOffer()).aircraftId).toBeNull();
-  });
-
-  it('has the own pilot as PIC when the last trip had none', async () => {
-    const ownPilotId = await insertOwnPilot();
-
-    expect((await readOffer()).picId).toBe(ownPilotId);
-  });
-
-  it('does not seat the own pilot twice', async () => {
-    const ownPilotId = await insertOwnPilot();
-    await updateHeader({ sicId: ownPilotId });
-
-    expect(await readOffer()).toMatchObject({ picId: null, sicId: ownPilotId });
   });
 });

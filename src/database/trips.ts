@@ -1,10 +1,10 @@
+import { RuleError } from '@/domain/rule-error';
+import { normalizeSearchText } from '@/domain/text';
+import type { Trip, TripHeader } from '@/domain/trip';
 import { getAircraft } from './aircraft';
 import type { Reader, Transaction } from './database';
 import { incrementTripsCreated } from './entitlement';
 import { reserveNextTripNumber } from './trip-numbers';
-import { RuleError } from '@/domain/rule-error';
-import { normalizeSearchText } from '@/domain/text';
-import type { Trip, TripHeader } from '@/domain/trip';
 
 export function findTrip(reader: Reader, id: string): Promise<Trip | null> {
   return reader.getFirst(

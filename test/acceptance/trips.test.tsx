@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { getAircraft } from '@/database/aircraft';
+import { saveChecklistItem } from '@/database/checklists';
+import { getTripSheet } from '@/database/trip-sheet';
 import { closeTripFixture, insertAircraftFixture } from '../../dev/fixtures';
 import { renderApp } from '../render-app';
 import { insertFlownTrip } from '../trip-store';
 import { fillField, pressButton } from '../user-actions';
-import { getAircraft } from '@/database/aircraft';
-import { saveChecklistItem } from '@/database/checklists';
-import { getTripSheet } from '@/database/trip-sheet';
 
 async function enterFirstLeg() {
   await pressButton('Add leg');

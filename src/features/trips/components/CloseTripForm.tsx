@@ -1,9 +1,4 @@
 import type { ReactNode } from 'react';
-import { useRefetchTripSheet } from '../hooks/use-optional-trip-sheet';
-import { CloseCheckList } from './CloseCheckList';
-import { CounterCard } from './CounterCard';
-import { EndingValueCard } from './EndingValueCard';
-import { TripMetrics } from './TripMetrics';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
@@ -27,6 +22,11 @@ import { useAction } from '@/hooks/use-action';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import type { FormSource } from '@/operations/form-autosave';
 import { useServices } from '@/providers/app-context';
+import { useRefetchTripSheet } from '../hooks/use-optional-trip-sheet';
+import { CloseCheckList } from './CloseCheckList';
+import { CounterCard } from './CounterCard';
+import { EndingValueCard } from './EndingValueCard';
+import { TripMetrics } from './TripMetrics';
 
 type Props = { sheet: TripSheet; drafts: FormDraft[]; source: FormSource<EndValuesFormValues> };
 

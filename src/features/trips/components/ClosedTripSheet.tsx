@@ -1,12 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteTrip } from '../hooks/use-delete-trip';
-import { SendHistory } from './SendHistory';
-import { TripMenuButton } from './TripMenuButton';
-import { TripMetrics } from './TripMetrics';
-import { TripPaymentSection } from './TripPaymentSection';
-import { TripSectionRows } from './TripSectionRows';
-import { TripStatusChip } from './TripStatusChip';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +19,13 @@ import { useAppNavigation } from '@/features/routes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { useDeleteTrip } from '../hooks/use-delete-trip';
+import { SendHistory } from './SendHistory';
+import { TripMenuButton } from './TripMenuButton';
+import { TripMetrics } from './TripMetrics';
+import { TripPaymentSection } from './TripPaymentSection';
+import { TripSectionRows } from './TripSectionRows';
+import { TripStatusChip } from './TripStatusChip';
 
 type Props = { sheet: TripSheet };
 

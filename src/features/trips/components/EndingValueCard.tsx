@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTypedDifference } from '../hooks/use-typed-difference';
-import { CounterEntryCard } from './CounterEntryCard';
 import { Banner } from '@/components/ui/Banner';
 import { formatCounterDifference, pickCounterFormValues } from '@/domain/counter-differences';
 import { COMPONENT_LABELS, type Counter } from '@/domain/counters';
@@ -9,6 +7,8 @@ import { formatHours } from '@/domain/duration';
 import type { EndValuesFormValues } from '@/domain/end-values-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useServices } from '@/providers/app-context';
+import { useTypedDifference } from '../hooks/use-typed-difference';
+import { CounterEntryCard } from './CounterEntryCard';
 
 type Props = {
   form: AutosavedForm<EndValuesFormValues>;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TripStatusChip } from './TripStatusChip';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -14,6 +13,7 @@ import { joinDetails } from '@/domain/text';
 import type { TripListing } from '@/domain/trip-listing';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { TripStatusChip } from './TripStatusChip';
 
 type Props = { trip: TripListing; today: CalendarDate; onPress(): void };
 

@@ -1,10 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useAircraftChoice } from '../hooks/use-aircraft-choice';
-import { useDeleteTrip } from '../hooks/use-delete-trip';
-import { TripHeaderCard } from './TripHeaderCard';
-import { TripMenuButton } from './TripMenuButton';
-import { TripSectionRows } from './TripSectionRows';
 import { FormLoader } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +25,11 @@ import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import type { FormSource } from '@/operations/form-autosave';
 import { useServices } from '@/providers/app-context';
+import { useAircraftChoice } from '../hooks/use-aircraft-choice';
+import { useDeleteTrip } from '../hooks/use-delete-trip';
+import { TripHeaderCard } from './TripHeaderCard';
+import { TripMenuButton } from './TripMenuButton';
+import { TripSectionRows } from './TripSectionRows';
 
 /** sheet is null until the trip is stored. */
 type Props = RootStackParams['Trip'] & { sheet: TripSheet | null };

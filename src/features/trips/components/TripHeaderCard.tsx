@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { TripHeaderFields } from './TripHeaderFields';
-import { TripStatusChip } from './TripStatusChip';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -20,6 +18,8 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { TripHeaderFields } from './TripHeaderFields';
+import { TripStatusChip } from './TripStatusChip';
 
 type Props = {
   form: AutosavedForm<TripFormValues>;

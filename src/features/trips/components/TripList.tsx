@@ -1,7 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeleteTrip } from '../hooks/use-delete-trip';
-import { TripCard } from './TripCard';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { PagedList } from '@/components/ui/PagedList';
 import { type SwipeAction, SwipeRow } from '@/components/ui/SwipeRow';
@@ -11,6 +9,8 @@ import { useAppNavigation } from '@/features/routes';
 import type { PagedQuery } from '@/hooks/use-paged-query';
 import { useServices } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { useDeleteTrip } from '../hooks/use-delete-trip';
+import { TripCard } from './TripCard';
 
 type Props = {
   query: PagedQuery<TripListing>;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useReopenTrip } from '../hooks/use-reopen-trip';
 import type { MenuItem } from '@/components/overlay/MenuSheet';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { IconButton } from '@/components/ui/IconButton';
 import type { TripSheet } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
+import { useReopenTrip } from '../hooks/use-reopen-trip';
 
 export function TripMenuButton(props: { sheet: TripSheet; onDelete(): void }): ReactNode {
   const { sheet, onDelete } = props;

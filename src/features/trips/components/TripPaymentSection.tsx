@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMarkPaid } from '../hooks/use-mark-paid';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
 import { spacing } from '@/theme/metrics';
+import { useMarkPaid } from '../hooks/use-mark-paid';
 
 function PaymentRow({ tripId, payment }: { tripId: string; payment: TripPayment }): ReactNode {
   const database = useDatabase();

@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OwedAmounts } from './OwedAmounts';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -18,6 +17,7 @@ import { useAppNavigation } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServices } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
+import { OwedAmounts } from './OwedAmounts';
 
 function OwedButton({ owedTotals, owedTripCount }: OwedSummary): ReactNode {
   const navigation = useAppNavigation();

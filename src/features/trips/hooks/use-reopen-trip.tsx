@@ -1,4 +1,3 @@
-import { CounterCard } from '../components/CounterCard';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { getAircraft } from '@/database/aircraft';
 import { getTripCounters } from '@/database/trip-counters';
@@ -7,6 +6,7 @@ import { doesReopenDiscardHours } from '@/domain/trip';
 import { type Action, useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { CounterCard } from '../components/CounterCard';
 
 /** Reopens a trip after a confirmation that shows the totals before and after. */
 export function useReopenTrip(): Action<[tripId: string]> {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { TripList } from '../components/TripList';
-import { useTripList } from '../hooks/use-trip-list';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useLibraryEntry } from '@/features/library/hooks/use-library-entry';
 import type { ScreenProps } from '@/features/routes';
 import { useStartTrip } from '@/features/subscription/hooks/use-start-trip';
+import { TripList } from '../components/TripList';
+import { useTripList } from '../hooks/use-trip-list';
 
 export function AircraftTripsScreen({ route }: ScreenProps<'AircraftTrips'>): ReactNode {
   const { aircraftId } = route.params;

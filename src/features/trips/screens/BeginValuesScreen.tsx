@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { CounterCard } from '../components/CounterCard';
-import { CounterEntryCard } from '../components/CounterEntryCard';
-import { useTypedDifference } from '../hooks/use-typed-difference';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDialogs } from '@/components/overlay/use-dialogs';
@@ -30,6 +27,9 @@ import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useAction } from '@/hooks/use-action';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
+import { CounterCard } from '../components/CounterCard';
+import { CounterEntryCard } from '../components/CounterEntryCard';
+import { useTypedDifference } from '../hooks/use-typed-difference';
 
 type NoteProps = {
   form: AutosavedForm<CounterFormValues>;

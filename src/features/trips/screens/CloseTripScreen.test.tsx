@@ -1,8 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { insertAircraftFixture, insertLegFixture } from '../../../../dev/fixtures';
-import { renderApp } from '../../../../test/render-app';
-import { createUniformCounters, insertFlownTrip } from '../../../../test/trip-store';
-import { fillField, pressButton, typeText } from '../../../../test/user-actions';
 import { saveTypedCounters } from '@/database/aircraft';
 import { listCounterEvents } from '@/database/aircraft-counters';
 import { saveChecklistItem } from '@/database/checklists';
@@ -10,6 +6,10 @@ import type { Transaction } from '@/database/database';
 import { listDraftsByKind } from '@/database/form-drafts';
 import { saveBeginCounters } from '@/database/trip-counters';
 import { getTripSheet } from '@/database/trip-sheet';
+import { insertAircraftFixture, insertLegFixture } from '../../../../dev/fixtures';
+import { renderApp } from '../../../../test/render-app';
+import { createUniformCounters, insertFlownTrip } from '../../../../test/trip-store';
+import { fillField, pressButton, typeText } from '../../../../test/user-actions';
 
 type Ids = { aircraftId: string; tripId: string };
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { CloseTripForm } from '../components/CloseTripForm';
 import { FormLoader } from '@/components/form/FormLoader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,6 +11,7 @@ import { calculateFlownCounters } from '@/domain/trip';
 import type { ScreenProps } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServices } from '@/providers/app-context';
+import { CloseTripForm } from '../components/CloseTripForm';
 
 export function CloseTripScreen({ route, navigation }: ScreenProps<'CloseTrip'>): ReactNode {
   const { tripId } = route.params;

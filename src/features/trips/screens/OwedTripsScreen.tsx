@@ -1,8 +1,4 @@
 import type { ReactNode } from 'react';
-import { OwedAmounts } from '../components/OwedAmounts';
-import { TripList } from '../components/TripList';
-import { useMarkPaid } from '../hooks/use-mark-paid';
-import { useTripList } from '../hooks/use-trip-list';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +8,10 @@ import { getOwedSummary } from '@/database/trip-summary';
 import { formatCount } from '@/domain/text';
 import type { ScreenProps } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { OwedAmounts } from '../components/OwedAmounts';
+import { TripList } from '../components/TripList';
+import { useMarkPaid } from '../hooks/use-mark-paid';
+import { useTripList } from '../hooks/use-trip-list';
 
 export function OwedTripsScreen({ navigation }: ScreenProps<'OwedTrips'>): ReactNode {
   const query = useTripList({ isOwed: true });

@@ -1,4 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { saveTypedCounters } from '@/database/aircraft';
+import type { Transaction } from '@/database/database';
+import { getEntitlement } from '@/database/entitlement';
+import { listDraftsByKind } from '@/database/form-drafts';
+import { recordSend } from '@/database/share-events';
+import { getTripSheet } from '@/database/trip-sheet';
+import { findTrip } from '@/database/trips';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -16,14 +23,6 @@ import {
   pressRadio,
   typeText,
 } from '../../../../test/user-actions';
-import { saveTypedCounters } from '@/database/aircraft';
-import type { Transaction } from '@/database/database';
-import { getEntitlement } from '@/database/entitlement';
-import { listDraftsByKind } from '@/database/form-drafts';
-import { recordSend } from '@/database/share-events';
-import { saveBeginCounters } from '@/database/trip-counters';
-import { getTripSheet } from '@/database/trip-sheet';
-import { findTrip } from '@/database/trips';
 
 type Ids = { aircraftId: string; tripId: string };
 
@@ -177,51 +176,6 @@ describe('changing the aircraft', () => {
     await pickSingleEngineAircraft();
 
     expect(await screen.findByText(/engine 2, which N19KA doesn't have/)).toBeOnTheScreen();
-  });
-});
-
-describe('begin values', () => {
-  async function typeAirframeOverride() {
-    await expandHeader();
-    await pressButton(/^Begin values/);
-    await fillField('Airframe hours', '1212.3');
-  }
-
-  it('show the overridden note on the trip', async () => {
-    await renderTrip();
-    await typeAirframeOverride();
-    await pressButton('Done');
-
-    expect(await screen.findByText('Overridden: +12.3 h')).toBeVisible();
-  });
-
-  it('apply the same difference to each engine', async () => {
-    const app = await renderTrip();
-    await typeAirframeOverride();
-    await pressButton('Same difference for each engine');
-    await pressButton('Done');
-
-    expect((await app.readSheet()).beginCounters).toEqual(createUniformCounters(12_123));
-  });
-
-  it('are not overridden by a blur or by leaving the screen', async () => {
-    const app = await renderTrip();
-    await typeAirframeOverride();
-    await pressButton('Back');
-
-    expect((await app.readSheet()).overrideBaseline).toBeNull();
-  });
-
-  it('are reset to the totals of the aircraft', async () => {
-    const app = await renderTrip((transaction, { tripId }) =>
-      saveBeginCounters(transaction, tripId, createUniformCounters(12_123)),
-    );
-    await expandHeader();
-    await pressButton(/^Begin values/);
-    await pressButton("Reset to the aircraft's totals");
-    await pressButton('Reset');
-
-    expect((await app.readSheet()).beginCounters).toEqual(createUniformCounters(12_000));
   });
 });
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { ClosedTripSheet } from '../components/ClosedTripSheet';
-import { TripEditor } from '../components/TripEditor';
-import { useOptionalTripSheet } from '../hooks/use-optional-trip-sheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/features/routes';
+import { ClosedTripSheet } from '../components/ClosedTripSheet';
+import { TripEditor } from '../components/TripEditor';
+import { useOptionalTripSheet } from '../hooks/use-optional-trip-sheet';
 
 export function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactNode {
   const { tripId } = route.params;

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Transaction } from '@/database/database';
+import { saveDraft } from '@/database/form-drafts';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -7,11 +9,7 @@ import {
 } from '../../../../dev/fixtures';
 import { renderApp, type TestRoute } from '../../../../test/render-app';
 import { insertFlownTrip } from '../../../../test/trip-store';
-import { fillField, pressButton, pressRadio, typeText } from '../../../../test/user-actions';
-import type { Transaction } from '@/database/database';
-import { saveDraft } from '@/database/form-drafts';
-
-const SEARCH_LABEL = 'Tail, airport, client or trip number';
+import { fillField, pressButton, pressRadio } from '../../../../test/user-actions';
 
 /** Closed 2027-001 in N482TS, which owes $100.00, and Draft 2027-002 in N19KA. */
 function renderTrips(
@@ -33,12 +31,12 @@ function renderTrips(
   });
 }
 
-function expectListedTrips(expected: string[]) {
-  return waitFor(() =>
-    expect(screen.queryAllByText(/ · 2027-/).map((text) => text.children.join(''))).toEqual(
-      expected,
-    ),
-  );
+function getListedTrips() {
+  return screen.queryAllByText(/ · 2027-/).map((text) => text.children.join(''));
+}
+
+async function typeSearch(text: string) {
+  fireEvent.changeText(await screen.findByRole('searchbox'), text);
 }
 
 function insertNewTripDraft(transaction: Transaction) {
@@ -58,36 +56,36 @@ it('offers a restore when there are no trips', async () => {
 it('lists trips newest first', async () => {
   await renderTrips();
 
-  await expectListedTrips(['N19KA · 2027-002', 'N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N19KA · 2027-002', 'N482TS · 2027-001']));
 });
 
 it('filters by status', async () => {
   await renderTrips();
   await pressRadio('Closed');
 
-  await expectListedTrips(['N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N482TS · 2027-001']));
 });
 
 it('searches as the pilot types', async () => {
   await renderTrips();
-  await typeText(SEARCH_LABEL, 'lund');
+  await typeSearch('lund');
 
-  await expectListedTrips(['N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N482TS · 2027-001']));
 });
 
 it('leads from no results back to all trips', async () => {
   await renderTrips();
-  await typeText(SEARCH_LABEL, 'LFPB');
+  await typeSearch('LFPB');
   await pressButton('Show all trips');
 
-  await expectListedTrips(['N19KA · 2027-002', 'N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N19KA · 2027-002', 'N482TS · 2027-001']));
 });
 
 it('opens the trips that are owed from the summary card', async () => {
   await renderTrips();
   await pressButton('Owed to you: $100.00, 1 trip');
 
-  await expectListedTrips(['N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N482TS · 2027-001']));
 });
 
 it('has nothing owed after the swipe action Mark paid', async () => {
@@ -100,7 +98,7 @@ it('has nothing owed after the swipe action Mark paid', async () => {
 it('lists the trips of one aircraft', async () => {
   await renderTrips(undefined, [{ name: 'AircraftTrips', params: { aircraftId: 'jet' } }]);
 
-  await expectListedTrips(['N482TS · 2027-001']);
+  await waitFor(() => expect(getListedTrips()).toEqual(['N482TS · 2027-001']));
 });
 
 it('leads to the leg in progress', async () => {

@@ -1,9 +1,4 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { LegInProgressRow } from '../components/LegInProgressRow';
-import { TripList } from '../components/TripList';
-import { TripsSummaryCard } from '../components/TripsSummaryCard';
-import { UnstoredTripRows } from '../components/UnstoredTripRows';
-import { useTripList } from '../hooks/use-trip-list';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
@@ -18,6 +13,11 @@ import { TrialChip } from '@/features/subscription/components/TrialChip';
 import { useStartTrip } from '@/features/subscription/hooks/use-start-trip';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { LegInProgressRow } from '../components/LegInProgressRow';
+import { TripList } from '../components/TripList';
+import { TripsSummaryCard } from '../components/TripsSummaryCard';
+import { UnstoredTripRows } from '../components/UnstoredTripRows';
+import { useTripList } from '../hooks/use-trip-list';
 
 const STATUS_OPTIONS = [
   { value: null, label: 'All' },
@@ -43,9 +43,14 @@ function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
       query={query}
       header={
         <>
-          <TrialChip />
-          <LegInProgressRow />
-          <TripsSummaryCard />
+          {/* A search hides these, so that its results stay above the keyboard. */}
+          {search === '' && (
+            <>
+              <TrialChip />
+              <LegInProgressRow />
+              <TripsSummaryCard />
+            </>
+          )}
           <SearchField
             placeholder={
               isNarrow || isStacked ? 'Search trips' : 'Tail, airport, client or trip number'
