@@ -15,9 +15,9 @@ import { StartupFailure } from '@/features/startup/components/StartupFailure';
 import { useStartup } from '@/features/startup/hooks/use-startup';
 import { useSettings } from '@/hooks/use-settings';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { useServices } from '@/providers/app-context';
 import { DataProvider } from '@/providers/DataProvider';
 import { ThemeProvider } from '@/providers/ThemeProvider';
+import { useServices } from '@/providers/app-context';
 import { RestartContext } from '@/providers/restart-context';
 import type { Services } from '@/services/services';
 

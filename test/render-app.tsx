@@ -1,5 +1,10 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { App } from '@/App';
+import type { Reader, Transaction } from '@/database/database';
+import { updateSettings } from '@/database/settings';
+import type { RootStackParams } from '@/features/routes';
+import { saveNavigationState } from '@/operations/navigation-state';
 import {
   createTestServices,
   openTestContext,
@@ -7,11 +12,6 @@ import {
   type TestPlatform,
   type TestServices,
 } from './test-services';
-import { App } from '@/App';
-import type { Reader, Transaction } from '@/database/database';
-import { updateSettings } from '@/database/settings';
-import type { RootStackParams } from '@/features/routes';
-import { saveNavigationState } from '@/operations/navigation-state';
 
 export type TestRoute = {
   [Name in keyof RootStackParams]: { name: Name; params?: RootStackParams[Name] };

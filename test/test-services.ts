@@ -1,14 +1,14 @@
 import { createElement } from 'react';
-import { FakeBilling } from '../dev/FakeBilling';
-import { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
-import { createTestBackupServices } from './backup-services';
-import { createTestImageServices } from './image-services';
-import { createTestReportServices } from './report-services';
 import type { Appearance } from '@/domain/settings';
 import type { AppContext } from '@/operations/app-context';
 import { openAppContext } from '@/operations/open-app-context';
 import type { DatePickerProps } from '@/services/date-picker';
 import type { Services } from '@/services/services';
+import { FakeBilling } from '../dev/FakeBilling';
+import { FakeFileStorage } from '../dev/fakes/FakeFileStorage';
+import { createTestBackupServices } from './backup-services';
+import { createTestImageServices } from './image-services';
+import { createTestReportServices } from './report-services';
 
 export type TestPlatform = 'ios' | 'android';
 

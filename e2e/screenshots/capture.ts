@@ -21,7 +21,9 @@ async function listAccessibilityViolations(page: Page) {
 }
 
 /** Writes screenshots/<name>.<variant>.png in every variant, and checks the accessibility. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
+  if (!isLoading)
+    await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   for (const { name: variant, colorScheme, width, height, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });

@@ -1,7 +1,7 @@
-import type { Reader, Transaction } from './database';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import type { CounterEvent, CounterEventKind } from '@/domain/aircraft';
 import type { Counter } from '@/domain/counters';
+import type { Reader, Transaction } from './database';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 /** Sorts rows as COUNTER_COMPONENTS does: airframe, engines, APU. */
 export const COMPONENT_ORDER = "component = 'apu', component";

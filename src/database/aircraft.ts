@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
-import { getAircraftCounters, setAircraftCounters } from './aircraft-counters';
-import type { Reader, SqlRow, Transaction } from './database';
 import type { Aircraft, AircraftDetails } from '@/domain/aircraft';
 import type { Counter } from '@/domain/counters';
 import { RuleError } from '@/domain/rule-error';
 import { normalizeSearchText } from '@/domain/text';
+import { getAircraftCounters, setAircraftCounters } from './aircraft-counters';
+import type { Reader, SqlRow, Transaction } from './database';
 
 type AircraftRow = SqlRow<Omit<Aircraft, 'counters' | 'engineSerials'>> & {
   engineSerialsJson: string;

@@ -1,6 +1,6 @@
-import type { Reader, SqlRow, Transaction } from './database';
 import type { ExpenseType, PaymentType } from '@/domain/expense';
 import { normalizeSearchText } from '@/domain/text';
+import type { Reader, SqlRow, Transaction } from './database';
 
 export async function findExpenseType(
   reader: Reader,

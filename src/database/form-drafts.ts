@@ -1,5 +1,5 @@
-import type { Reader, Transaction } from './database';
 import type { FormDraft, FormKind } from '@/domain/form-draft';
+import type { Reader, Transaction } from './database';
 
 type DraftKey = Pick<FormDraft, 'kind' | 'recordId'>;
 

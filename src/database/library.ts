@@ -1,8 +1,8 @@
-import type { Reader, Transaction } from './database';
-import { createPage, type Page, PAGE_SIZE } from './page';
 import type { ExpenseCategory } from '@/domain/expense';
 import { RuleError } from '@/domain/rule-error';
 import { normalizeSearchText } from '@/domain/text';
+import type { Reader, Transaction } from './database';
+import { createPage, type Page, PAGE_SIZE } from './page';
 
 export type LibraryKind = 'aircraft' | 'pilot' | 'passenger' | 'expenseType' | 'paymentType';
 

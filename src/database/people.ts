@@ -1,6 +1,6 @@
-import type { Reader, SqlRow, Transaction } from './database';
 import type { Passenger, Pilot } from '@/domain/people';
 import { normalizeSearchText } from '@/domain/text';
+import type { Reader, SqlRow, Transaction } from './database';
 
 export async function findPilot(reader: Reader, id: string | null): Promise<Pilot | null> {
   const row = await reader.getFirst<SqlRow<Pilot>>(

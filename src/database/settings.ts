@@ -1,5 +1,5 @@
-import type { Reader, SqlRow, Transaction } from './database';
 import type { Settings } from '@/domain/settings';
+import type { Reader, SqlRow, Transaction } from './database';
 
 export function insertDefaultSettings(transaction: Transaction, currency: string): Promise<void> {
   return transaction.run(

@@ -1,5 +1,5 @@
-import type { Reader, Transaction } from './database';
 import type { ShareChannel, ShareEvent, ShareFormat } from '@/domain/share-event';
+import type { Reader, Transaction } from './database';
 
 export type SendRecord = {
   tripId: string;

@@ -1,5 +1,5 @@
-import { useAppNavigation } from './routes';
 import type { FormDraft } from '@/domain/form-draft';
+import { useAppNavigation } from './routes';
 
 /** Returns a function that opens the editor of a draft, or of the record with the same key. */
 export function useOpenEditor(): (draft: Omit<FormDraft, 'title'>) => void {

@@ -4,12 +4,12 @@ import { useCallback, useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import { AppState } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
-import { type AutosavedForm, createAutosavedForm } from './autosaved-form';
 import { describeError } from '@/domain/rule-error';
 import { recordError } from '@/operations/crash-log';
 import type { FormRules, FormSource } from '@/operations/form-autosave';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { type AutosavedForm, createAutosavedForm } from './autosaved-form';
 
 /**
  * The form of every editor. Each change saves a draft. The record is written when the form is

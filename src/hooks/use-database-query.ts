@@ -1,8 +1,8 @@
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsScreenFocused } from './use-is-screen-focused';
 import type { Reader } from '@/database/database';
 import { useDatabase } from '@/providers/app-context';
 import { createDatabaseQueryKey } from '@/providers/query-keys';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 /** Reads again after each commit. On a hidden screen that waits until the screen is shown. */
 export function useDatabaseQuery<Data>(

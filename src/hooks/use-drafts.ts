@@ -1,6 +1,6 @@
-import { useDatabaseQuery } from './use-database-query';
 import { listDraftsByKind, listDraftsByParent } from '@/database/form-drafts';
 import type { FormDraft, FormKind } from '@/domain/form-draft';
+import { useDatabaseQuery } from './use-database-query';
 
 export function useDraftsByKind(kind: FormKind): FormDraft[] {
   const query = useDatabaseQuery(['draftsByKind', kind], (reader) =>

@@ -1,9 +1,9 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useIsScreenFocused } from './use-is-screen-focused';
 import type { Reader } from '@/database/database';
 import type { Page } from '@/database/page';
 import { useDatabase } from '@/providers/app-context';
 import { createDatabaseQueryKey } from '@/providers/query-keys';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 export type PagedQuery<Item> = {
   /** Undefined until the first page has loaded. */

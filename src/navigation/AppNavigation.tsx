@@ -5,11 +5,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { RootNavigator } from './RootNavigator';
 import { recordError } from '@/operations/crash-log';
 import { loadNavigationState, saveNavigationState } from '@/operations/navigation-state';
 import { useAppContext } from '@/providers/app-context';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
+import { RootNavigator } from './RootNavigator';
 
 /** Reopens the screens that were open, so that a restart returns to an unfinished editor. */
 export function AppNavigation(): ReactNode {

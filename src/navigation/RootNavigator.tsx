@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { TabNavigator } from './TabNavigator';
 import { useBackupStartup } from '@/features/backup/hooks/use-backup-startup';
 import { BackupScreen } from '@/features/backup/screens/BackupScreen';
 import { ChecklistEditorScreen } from '@/features/checklists/screens/ChecklistEditorScreen';
@@ -40,6 +39,7 @@ import { BeginValuesScreen } from '@/features/trips/screens/BeginValuesScreen';
 import { CloseTripScreen } from '@/features/trips/screens/CloseTripScreen';
 import { OwedTripsScreen } from '@/features/trips/screens/OwedTripsScreen';
 import { TripScreen } from '@/features/trips/screens/TripScreen';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

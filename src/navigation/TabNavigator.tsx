@@ -1,12 +1,12 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { TabBar } from './TabBar';
 import { ExpensesScreen } from '@/features/expenses/screens/ExpensesScreen';
 import { LibraryScreen } from '@/features/library/screens/LibraryScreen';
 import type { TabParams } from '@/features/routes';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { TripsScreen } from '@/features/trips/screens/TripsScreen';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

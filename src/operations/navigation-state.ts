@@ -1,5 +1,5 @@
-import type { AppContext } from './app-context';
 import { getAppState, saveAppState } from '@/database/app-state';
+import type { AppContext } from './app-context';
 
 const KEY = 'navigation';
 

@@ -1,9 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ReactAppContext } from './app-context';
-import { DATABASE_QUERY_KEY } from './query-keys';
 import type { WriteOptions } from '@/database/database';
 import type { AppContext } from '@/operations/app-context';
+import { ReactAppContext } from './app-context';
+import { DATABASE_QUERY_KEY } from './query-keys';
 
 function createQueryClient(): QueryClient {
   // Reads are local, so they must not pause while the device is offline.

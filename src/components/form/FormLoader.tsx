@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactNode, useId } from 'react';
-import { LoadState } from '../ui/LoadState';
-import { Screen } from '../ui/Screen';
 import type { Reader } from '@/database/database';
 import { getDraftValues } from '@/database/form-drafts';
 import type { FormKind } from '@/domain/form-draft';
 import type { FormSource } from '@/operations/form-autosave';
 import { useDatabase } from '@/providers/app-context';
+import { LoadState } from '../ui/LoadState';
+import { Screen } from '../ui/Screen';
 
 type LoadedRecord = { values: object; isStored: boolean };
 

@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { describeError } from '@/domain/rule-error';
+import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { useAction } from '@/hooks/use-action';
 import { useDialogs } from '../overlay/use-dialogs';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen, type ScreenProps } from '../ui/Screen';
-import { describeError } from '@/domain/rule-error';
-import type { AutosavedForm } from '@/hooks/autosaved-form';
-import { useAction } from '@/hooks/use-action';
 
 type Props<Values extends FieldValues> = Omit<ScreenProps, 'banner'> & {
   form: AutosavedForm<Values>;

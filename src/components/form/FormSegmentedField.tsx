@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type Path, type PathValue, useController } from 'react-hook-form';
+import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { Field, type FieldProps } from '../ui/Field';
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
-import type { AutosavedForm } from '@/hooks/autosaved-form';
 
 type Props<Values extends FieldValues, Name extends Path<Values>> = Omit<FieldProps, 'error'> & {
   form: AutosavedForm<Values>;

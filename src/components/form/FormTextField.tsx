@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { TextField, type TextFieldProps } from '../ui/TextField';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 
 export type FormTextFieldProps<Values extends FieldValues> = Omit<
   TextFieldProps,

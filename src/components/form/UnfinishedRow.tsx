@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import type { FormDraft } from '@/domain/form-draft';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
-import type { FormDraft } from '@/domain/form-draft';
 
 export function UnfinishedChip(): ReactNode {
   return <Chip label="Unfinished" tone="warning" />;

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Sheet } from './Sheet';
 import type { CalendarDate } from '@/domain/dates';
 import { useServices } from '@/providers/app-context';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Sheet } from './Sheet';
 
 type Props = { title: string; value: CalendarDate; onClose(date: CalendarDate | null): void };
 

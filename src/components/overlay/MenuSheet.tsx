@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import type { Tone } from '@/theme/colors';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from './Sheet';
-import type { Tone } from '@/theme/colors';
 
 export type MenuItem = {
   label: string;

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '@/hooks/use-paged-query';
+import { spacing } from '@/theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { ListGroup, ListGroupItem } from '../ui/ListGroup';
@@ -7,8 +9,6 @@ import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from './Sheet';
-import type { PagedQuery } from '@/hooks/use-paged-query';
-import { spacing } from '@/theme/metrics';
 
 export type PickerOption = { id: string; title: string; detail: string | null };
 

@@ -3,11 +3,11 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
 
 type Props = {
   title: string;

@@ -1,8 +1,8 @@
+import type { CalendarDate } from '@/domain/dates';
 import { type Confirmation, ConfirmSheet } from './ConfirmSheet';
 import { DateSheet } from './DateSheet';
 import { type Menu, type MenuItem, MenuSheet } from './MenuSheet';
 import { usePresentOverlay } from './OverlayProvider';
-import type { CalendarDate } from '@/domain/dates';
 
 export type Dialogs = {
   /** Resolves true on confirm, false on the cancel button and null on dismissal. */

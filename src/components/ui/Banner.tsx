@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-import { useAnnouncement } from './use-announcement';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Tone, TONE_BACKGROUNDS } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   accent: 'information-circle',

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 

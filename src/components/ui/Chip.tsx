@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { type Tone, TONE_BACKGROUNDS } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type Props = {
   label: string;

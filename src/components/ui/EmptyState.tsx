@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import type { Tone } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
 
 type Props = {
   icon: IconName;

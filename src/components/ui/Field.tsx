@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { AppText } from './AppText';
-import { useAnnouncement } from './use-announcement';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { useAnnouncement } from './use-announcement';
 
 export type FieldProps = {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/theme/colors';
 import { radii } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type Props = {
   icon: IconName;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_BACKGROUNDS } from '@/theme/colors';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 type Props = { icon?: IconName; text?: string; tone?: Tone; size?: number };
 

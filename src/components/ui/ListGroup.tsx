@@ -1,8 +1,8 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from './Divider';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { Divider } from './Divider';
 
 /** A card of rows with dividers. A child component must not render null: omit it instead. */
 export function ListGroup({ children }: { children: ReactNode }): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/use-window-layout';
+import type { Tone } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
-import { useWindowLayout } from '@/hooks/use-window-layout';
-import type { Tone } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
 
 type Props = AccessibilityProps & {
   title: string;

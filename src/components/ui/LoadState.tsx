@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
 import { describeError } from '@/domain/rule-error';
 import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
 export type LoadStatus = { isError: boolean; error?: unknown; refetch(): unknown };
 

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LoadState } from './LoadState';
 import type { PagedQuery } from '@/hooks/use-paged-query';
 import { spacing } from '@/theme/metrics';
+import { LoadState } from './LoadState';
 
 export type RowPosition = { index: number; isFirst: boolean; isLast: boolean };
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenHeader, TabHeader } from './ScreenHeader';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { ScreenHeader, TabHeader } from './ScreenHeader';
 
 /** Clears the keyboard toolbar and the error text under the focused field. */
 const KEYBOARD_CLEARANCE = sizes.keyboardToolbar + 50;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 type Props = { title: string; action?: ReactNode };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useInputBoxStyle } from './Field';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
 import { typography } from '@/theme/typography';
+import { useInputBoxStyle } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 type Props = { placeholder: string; value: string; onChange(text: string): void };
 

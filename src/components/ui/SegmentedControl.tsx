@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 export type SegmentOption<Value> = { value: Value; label: string };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Field, type FieldProps, useInputBoxStyle } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { spacing } from '@/theme/metrics';
 
 type Props = FieldProps & {
   value: string | null | undefined;

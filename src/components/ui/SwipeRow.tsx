@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { type Tone, TONE_BACKGROUNDS } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export type SwipeAction = { label: string; icon: IconName; tone: Tone; onPress(): void };
 

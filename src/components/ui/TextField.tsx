@@ -1,11 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { AppText } from './AppText';
-import { Field, type FieldProps, useInputBoxStyle } from './Field';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
 import { typography } from '@/theme/typography';
+import { AppText } from './AppText';
+import { Field, type FieldProps, useInputBoxStyle } from './Field';
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'onBlur'> & {

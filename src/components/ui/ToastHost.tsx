@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Banner } from './Banner';
 import type { ToastContent } from '@/providers/toast';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
+import { Banner } from './Banner';
 
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_CLEARANCE = 88;

@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { DatePickerProps } from '../date-picker';
 import { getLocalDate } from '@/domain/dates';
+import type { DatePickerProps } from '../date-picker';
 
 export function DeviceDatePicker(props: DatePickerProps): ReactNode {
   return (

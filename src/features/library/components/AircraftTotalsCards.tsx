@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { CounterFields } from './CounterFields';
 import { FormSwitchRow } from '@/components/form/FormSwitchRow';
 import { FormTextField } from '@/components/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { AircraftFormValues } from '@/domain/aircraft-form';
 import { COMPONENT_LABELS, ENGINE_COMPONENTS } from '@/domain/counters';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
+import { CounterFields } from './CounterFields';
 
 type Props = { form: AutosavedForm<AircraftFormValues>; isNew: boolean };
 

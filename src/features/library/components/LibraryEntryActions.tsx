@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useLibraryEntry } from '../hooks/use-library-entry';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
+import { useLibraryEntry } from '../hooks/use-library-entry';
 
 type Props<Values extends FieldValues> = {
   form: AutosavedForm<Values>;

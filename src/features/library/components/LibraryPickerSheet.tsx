@@ -1,6 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useLibraryEntries } from '../hooks/use-library-entries';
-import { LIBRARY_LABELS } from '../library-labels';
 import { PickerSheet } from '@/components/overlay/PickerSheet';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,6 +10,8 @@ import { RuleError } from '@/domain/rule-error';
 import { normalizeSearchText } from '@/domain/text';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
+import { useLibraryEntries } from '../hooks/use-library-entries';
+import { LIBRARY_LABELS } from '../library-labels';
 
 export type LibraryPickerOptions = {
   kind: LibraryKind;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { findAircraft, getAircraft } from '@/database/aircraft';
+import { listDraftsByKind } from '@/database/form-drafts';
 import { insertAircraftFixture } from '../../../../dev/fixtures';
 import { renderApp } from '../../../../test/render-app';
 import { fillField, pressButton, pressRadio, typeText } from '../../../../test/user-actions';
-import { findAircraft, getAircraft } from '@/database/aircraft';
-import { listDraftsByKind } from '@/database/form-drafts';
 
 function renderNewAircraft() {
   return renderApp({

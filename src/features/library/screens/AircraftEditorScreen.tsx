@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { AircraftTotalsCards } from '../components/AircraftTotalsCards';
-import { LibraryEntryActions } from '../components/LibraryEntryActions';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormSegmentedField } from '@/components/form/FormSegmentedField';
@@ -28,6 +26,8 @@ import { formatCount } from '@/domain/text';
 import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
+import { AircraftTotalsCards } from '../components/AircraftTotalsCards';
+import { LibraryEntryActions } from '../components/LibraryEntryActions';
 
 type FormProps = {
   source: LoadedForm<{ values: AircraftFormValues; isStored: boolean; hasTrips: boolean }>;
