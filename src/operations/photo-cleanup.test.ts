@@ -21,6 +21,11 @@ function countPhotoFiles(context: TestContext) {
   return context.services.files.listPaths(context.photoDirectory).length;
 }
 
+/** A new process has the same files and a new Services object. */
+function simulateRestart(context: TestContext) {
+  return openTestContext({ ...context.services });
+}
+
 /** Starts a save and holds it between its two files. */
 async function startBlockedSave(context: TestContext) {
   const { files } = context.services;
@@ -61,10 +66,20 @@ it('keeps the files of a save in progress', async () => {
   expect(countPhotoFiles(context)).toBe(2);
 });
 
+it('keeps the files of a save in progress on another Database', async () => {
+  const context = await openTestContext();
+  const { resumeSave, result } = await startBlockedSave(context);
+  await deleteUnusedPhotoFiles(await openTestContext(context.services));
+  resumeSave();
+  await result;
+
+  expect(countPhotoFiles(context)).toBe(2);
+});
+
 it('deletes the files of an interrupted save after a restart', async () => {
   const context = await openTestContext();
   await startBlockedSave(context);
-  await deleteUnusedPhotoFiles(await openTestContext(context.services));
+  await deleteUnusedPhotoFiles(await simulateRestart(context));
 
   expect(countPhotoFiles(context)).toBe(0);
 });
@@ -109,7 +124,7 @@ describe('deleteExpenseWithUndo', () => {
   it('keeps the receipt files after Undo, also across a restart', async () => {
     const context = await openContextWithReceipt();
     await undoExpenseDeletion(context, await deleteExpenseWithUndo(context, OWNER.id));
-    await deleteUnusedPhotoFiles(await openTestContext(context.services));
+    await deleteUnusedPhotoFiles(await simulateRestart(context));
 
     expect(countPhotoFiles(context)).toBe(2);
   });

@@ -1,16 +1,20 @@
-import type { Database, Reader } from '@/database/database';
+import type { Reader } from '@/database/database';
 import { deleteUnusedPhotoId, listUnusedPhotoIds } from '@/database/photos';
 import type { Instant } from '@/domain/dates';
+import type { Services } from '@/services/services';
 import type { AppContext } from './app-context';
 import { recordError } from './crash-log';
 import { getPhotoPath, getThumbnailPath } from './photo-paths';
 
-/** Expiry by photo id. It is in memory, since neither a save nor an Undo outlives the process. */
-const retentionsByDatabase = new WeakMap<Database, Map<string, Instant>>();
+/**
+ * Expiry by photo id, shared by every Database that is open on the same files. It is in memory,
+ * since neither a save nor an Undo outlives the process.
+ */
+const retentionsByServices = new WeakMap<Services, Map<string, Instant>>();
 
-function getRetentions({ database }: AppContext): Map<string, Instant> {
-  const retentions = retentionsByDatabase.get(database) ?? new Map<string, Instant>();
-  retentionsByDatabase.set(database, retentions);
+function getRetentions({ services }: AppContext): Map<string, Instant> {
+  const retentions = retentionsByServices.get(services) ?? new Map<string, Instant>();
+  retentionsByServices.set(services, retentions);
   return retentions;
 }
 
