@@ -5,7 +5,7 @@ import { settleApp } from './render-app';
 type Name = string | RegExp;
 
 async function pressRole(role: string, name: Name) {
-  await screen.findByRole(role, { name });
+  await screen.findByRole(role, { name, disabled: false });
   await settleApp();
   fireEvent.press(await screen.findByRole(role, { name }));
   await settleApp();

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const VARIANTS = [
   { name: 'dark', colorScheme: 'dark', width: 390, height: 844, fontScale: 1 },
@@ -20,8 +20,16 @@ async function listAccessibilityViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+type CaptureOptions = {
+  /** The state shows the spinner, which is otherwise waited out. */
+  isLoading?: boolean;
+  /** Brought to the top in each variant, for the lower part of a long screen. */
+  scrollTo?: Locator;
+};
+
 /** Writes screenshots/<name>.<variant>.png in every variant, and checks the accessibility. */
-export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
+export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
+  const { isLoading, scrollTo } = options;
   if (!isLoading)
     await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   for (const { name: variant, colorScheme, width, height, fontScale } of VARIANTS) {
@@ -30,6 +38,7 @@ export async function captureScreen(page: Page, name: string, { isLoading = fals
     await page.evaluate((scale) => preview.setFontScale(scale), fontScale);
     // Lists measure their rows again after a resize.
     await page.waitForTimeout(250);
+    await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'start' }));
     await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
   }
   expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
