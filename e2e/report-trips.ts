@@ -81,7 +81,15 @@ export async function insertLongTrip(page: Page) {
         oilAddedTenths: index % 10 === 0 ? [10, null, 5, null] : [],
       });
       const takenAt = Date.UTC(2026, 11, index + 1, 23, 30);
-      const reading = { legId, takenAt, torqueTenths: 21_500, npTenths: 17_000, ngTenths: 984 };
+      const reading = {
+        legId,
+        takenAt,
+        n1Tenths: null,
+        n2Tenths: null,
+        torqueFootPoundTenths: 21_500,
+        npTenths: 17_000,
+        ngTenths: 984,
+      };
       if (index < 3) {
         await fixtures.insertTrendEntryFixture(transaction, tripId, Array(4).fill(reading));
       }

@@ -38,6 +38,8 @@ export async function insertSampleLibrary(transaction: Transaction): Promise<Sam
     serial: 'FL-1042',
     operator: 'Harbor Air Charter',
     engineKind: 'Turboprop',
+    torqueUnit: '%',
+    engineSerials: ['PCE-PK2214', 'PCE-PK2209'],
     counters: [
       { component: 'airframe', hourTenths: 28_714, cycles: 2410 },
       { component: 'engine1', hourTenths: 28_714, cycles: 2410 },

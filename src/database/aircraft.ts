@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import type { Aircraft, AircraftDetails } from '@/domain/aircraft';
+import { type Aircraft, type AircraftDetails, normalizeRegistration } from '@/domain/aircraft';
 import type { Counter } from '@/domain/counters';
 import { RuleError } from '@/domain/rule-error';
 import { normalizeSearchText } from '@/domain/text';
@@ -13,8 +13,8 @@ type AircraftRow = SqlRow<Omit<Aircraft, 'counters' | 'engineSerials'>> & {
 export async function findAircraft(reader: Reader, id: string): Promise<Aircraft | null> {
   const row = await reader.getFirst<AircraftRow>(
     `SELECT id, registration, type, serial, operator, engine_count AS engineCount,
-       engine_kind AS engineKind, engine_serials_json AS engineSerialsJson,
-       is_archived AS isArchived
+       engine_kind AS engineKind, torque_unit AS torqueUnit,
+       engine_serials_json AS engineSerialsJson, is_archived AS isArchived
      FROM aircraft WHERE id = :id`,
     { id },
   );
@@ -30,8 +30,23 @@ export async function findAircraft(reader: Reader, id: string): Promise<Aircraft
 
 export async function getAircraft(reader: Reader, id: string): Promise<Aircraft> {
   const aircraft = await findAircraft(reader, id);
-  if (!aircraft) throw new Error(`Aircraft ${id} does not exist`);
+  if (!aircraft) throw new RuleError('This aircraft was deleted.');
   return aircraft;
+}
+
+/** Returns an aircraft other than id with the same registration, an active one if there is any. */
+export async function findDuplicateAircraft(
+  reader: Reader,
+  id: string,
+  registration: string,
+): Promise<Aircraft | null> {
+  const row = await reader.getFirst<{ id: string }>(
+    `SELECT id FROM aircraft
+     WHERE id <> :id AND replace(replace(registration, '-', ''), ' ', '') = :registration
+     ORDER BY is_archived LIMIT 1`,
+    { id, registration: normalizeRegistration(registration) },
+  );
+  return row && findAircraft(reader, row.id);
 }
 
 export async function hasTrips(reader: Reader, aircraftId: string): Promise<boolean> {
@@ -53,17 +68,23 @@ export async function saveAircraftDetails(
   }
   await transaction.run(
     `INSERT INTO aircraft (id, registration, type, serial, operator, engine_count, engine_kind,
-       engine_serials_json, search_text, created_at)
+       torque_unit, engine_serials_json, search_text, created_at)
      VALUES (:id, :registration, :type, :serial, :operator, :engineCount, :engineKind,
-       :engineSerialsJson, :searchText, :now)
+       :torqueUnit, :engineSerialsJson, :searchText, :now)
      ON CONFLICT DO UPDATE SET registration = :registration, type = :type, serial = :serial,
        operator = :operator, engine_count = :engineCount, engine_kind = :engineKind,
-       engine_serials_json = :engineSerialsJson, search_text = :searchText`,
+       torque_unit = :torqueUnit, engine_serials_json = :engineSerialsJson,
+       search_text = :searchText`,
     {
       ...details,
       id,
       engineSerialsJson: JSON.stringify(details.engineSerials),
-      searchText: normalizeSearchText(details.registration, details.type, details.operator),
+      searchText: normalizeSearchText(
+        details.registration,
+        details.type,
+        details.operator,
+        normalizeRegistration(details.registration),
+      ),
       now: transaction.now,
     },
   );

@@ -55,11 +55,11 @@ export async function listTrendExportRows(
     { ...filter, ...getInstantBounds(filter) },
   );
   return rows.map(({ closedAircraftJson, ...row }) => {
-    const { registration, type, serial, engineKind, engineSerials } = closedAircraftJson
+    const { registration, type, serial, engineKind, torqueUnit, engineSerials } = closedAircraftJson
       ? (JSON.parse(closedAircraftJson) as AircraftDetails)
       : aircraft;
     const index = row.enginePosition - 1;
     const engineSerial = engineSerials[index] ?? aircraft.engineSerials[index] ?? null;
-    return { ...row, registration, type, serial, engineKind, engineSerial };
+    return { ...row, registration, type, serial, engineKind, torqueUnit, engineSerial };
   });
 }

@@ -8,7 +8,8 @@ import { getDraftTrip } from './trips';
 export const READING_COLUMNS = `entry_id AS entryId, engine_position AS enginePosition,
   trip_id AS tripId, leg_id AS legId, altitude_feet AS altitudeFeet, oat_tenths AS oatTenths,
   ias_knots AS iasKnots, n1_tenths AS n1Tenths, n2_tenths AS n2Tenths,
-  torque_tenths AS torqueTenths, np_tenths AS npTenths, ng_tenths AS ngTenths,
+  torque_foot_pound_tenths AS torqueFootPoundTenths, torque_psi_tenths AS torquePsiTenths,
+  torque_percent_tenths AS torquePercentTenths, np_tenths AS npTenths, ng_tenths AS ngTenths,
   itt_celsius AS ittCelsius, fuel_flow_tenths AS fuelFlowTenths,
   oil_pressure_tenths AS oilPressureTenths, oil_temperature_celsius AS oilTemperatureCelsius,
   taken_at AS takenAt`;
@@ -64,12 +65,13 @@ export async function saveTrendEntry(
   for (const reading of readings) {
     await transaction.run(
       `INSERT INTO trend_readings (entry_id, engine_position, trip_id, leg_id, altitude_feet,
-         oat_tenths, ias_knots, n1_tenths, n2_tenths, torque_tenths, np_tenths, ng_tenths,
-         itt_celsius, fuel_flow_tenths, oil_pressure_tenths, oil_temperature_celsius, taken_at)
+         oat_tenths, ias_knots, n1_tenths, n2_tenths, torque_foot_pound_tenths, torque_psi_tenths,
+         torque_percent_tenths, np_tenths, ng_tenths, itt_celsius, fuel_flow_tenths,
+         oil_pressure_tenths, oil_temperature_celsius, taken_at)
        VALUES (:entryId, :enginePosition, :tripId, (SELECT id FROM legs WHERE id = :legId),
-         :altitudeFeet, :oatTenths, :iasKnots, :n1Tenths, :n2Tenths, :torqueTenths, :npTenths,
-         :ngTenths, :ittCelsius, :fuelFlowTenths, :oilPressureTenths, :oilTemperatureCelsius,
-         :takenAt)`,
+         :altitudeFeet, :oatTenths, :iasKnots, :n1Tenths, :n2Tenths, :torqueFootPoundTenths,
+         :torquePsiTenths, :torquePercentTenths, :npTenths, :ngTenths, :ittCelsius,
+         :fuelFlowTenths, :oilPressureTenths, :oilTemperatureCelsius, :takenAt)`,
       { ...reading, ...entry },
     );
   }

@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import type { Aircraft, AircraftDetails, EngineKind } from './aircraft';
+import type { Aircraft, AircraftDetails, EngineKind, TorqueUnit } from './aircraft';
 import {
   type CounterFormValues,
   createCounterSchema,
@@ -17,6 +17,7 @@ export type AircraftFormValues = CounterFormValues &
     operator: string;
     engineCount: number;
     engineKind: EngineKind;
+    torqueUnit: TorqueUnit;
     hasApu: boolean;
   };
 
@@ -27,6 +28,7 @@ const detailsSchema = yup.object({
   operator: createOptionalTextSchema('Operator', TEXT_LIMITS.name),
   engineCount: yup.number().min(1).max(ENGINE_COMPONENTS.length).required(),
   engineKind: yup.string<EngineKind>().required(),
+  torqueUnit: yup.string<TorqueUnit>().required(),
   hasApu: yup.boolean().required(),
   engine1Serial: createOptionalTextSchema('Engine 1 serial', TEXT_LIMITS.name),
   engine2Serial: createOptionalTextSchema('Engine 2 serial', TEXT_LIMITS.name),
@@ -48,6 +50,7 @@ export function getAircraftFormValues(
     operator: aircraft?.operator ?? '',
     engineCount: aircraft?.engineCount ?? 2,
     engineKind: aircraft?.engineKind ?? 'Jet',
+    torqueUnit: aircraft?.torqueUnit ?? 'ft-lb',
     hasApu: findCounter(counters, 'apu') !== undefined,
     engine1Serial: aircraft?.engineSerials[0] ?? '',
     engine2Serial: aircraft?.engineSerials[1] ?? '',
@@ -68,7 +71,8 @@ export function createAircraftSchema(
 export function getParsedAircraft(parsed: ParsedAircraftForm): AircraftDetails & {
   counters: Counter[];
 } {
-  const { registration, type, serial, operator, engineCount, engineKind, hasApu } = parsed;
+  const { registration, type, serial, operator, engineCount, engineKind, torqueUnit, hasApu } =
+    parsed;
   return {
     registration,
     type,
@@ -76,6 +80,7 @@ export function getParsedAircraft(parsed: ParsedAircraftForm): AircraftDetails &
     operator,
     engineCount,
     engineKind,
+    torqueUnit,
     engineSerials: ENGINE_COMPONENTS.slice(0, engineCount).map((name) => parsed[`${name}Serial`]),
     counters: getParsedCounters(listComponents(engineCount, hasApu), parsed),
   };

@@ -3,6 +3,9 @@ import type { Instant } from './dates';
 
 export type EngineKind = 'Jet' | 'Turboprop';
 
+export const TORQUE_UNITS = ['ft-lb', 'psi', '%'] as const;
+export type TorqueUnit = (typeof TORQUE_UNITS)[number];
+
 export type AircraftDetails = {
   registration: string;
   type: string | null;
@@ -10,6 +13,8 @@ export type AircraftDetails = {
   operator: string | null;
   engineCount: number;
   engineKind: EngineKind;
+  /** The unit of new torque readings. A jet does not use it. */
+  torqueUnit: TorqueUnit;
   /** One entry per engine, in position order. */
   engineSerials: (string | null)[];
 };
@@ -30,3 +35,8 @@ export type CounterEvent = {
   counters: Counter[];
   createdAt: Instant;
 };
+
+/** Gives "VPBLX" for "vp-blx", since a registration is written with and without its hyphen. */
+export function normalizeRegistration(registration: string): string {
+  return registration.replace(/[\s-]/g, '').toUpperCase();
+}

@@ -2,7 +2,7 @@ import type { AircraftDetails } from './aircraft';
 import { MINUTES_PER_DAY } from './clock-time';
 import { type CalendarDate, getUtcDate, getUtcInstant, type Instant } from './dates';
 import type { Leg } from './leg';
-import type { TrendReading } from './trend';
+import type { EngineConfiguration, TrendReading } from './trend';
 
 /** Inclusive UTC dates. Null leaves that end of the range open. */
 export type DateBounds = { firstDate: CalendarDate | null; lastDate: CalendarDate | null };
@@ -12,7 +12,8 @@ export type TrendFilter = DateBounds & { aircraftId: string; tripId?: string };
 
 /** A reading with the identity that its aircraft and engine had on the trip. */
 export type TrendExportRow = TrendReading &
-  Pick<AircraftDetails, 'registration' | 'type' | 'serial' | 'engineKind'> &
+  EngineConfiguration &
+  Pick<AircraftDetails, 'registration' | 'type' | 'serial'> &
   Pick<Leg, 'fromAirport' | 'toAirport'> & {
     engineSerial: string | null;
     tripNumber: string;

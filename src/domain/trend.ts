@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import uniq from 'lodash/uniq';
-import type { EngineKind } from './aircraft';
+import type { AircraftDetails, TorqueUnit } from './aircraft';
 import type { Instant } from './dates';
 import { formatLegRoute, type Leg } from './leg';
 
@@ -10,7 +9,9 @@ export type FlightConditions = Record<'altitudeFeet' | 'oatTenths' | 'iasKnots',
 export type EngineValues = Record<
   | 'n1Tenths'
   | 'n2Tenths'
-  | 'torqueTenths'
+  | 'torqueFootPoundTenths'
+  | 'torquePsiTenths'
+  | 'torquePercentTenths'
   | 'npTenths'
   | 'ngTenths'
   | 'ittCelsius'
@@ -40,6 +41,10 @@ export type TrendParameter<Key> = {
   maximum: number;
 };
 
+export type EngineParameter = TrendParameter<keyof EngineValues>;
+
+export type EngineConfiguration = Pick<AircraftDetails, 'engineKind' | 'torqueUnit'>;
+
 function defineParameter<Key extends keyof TrendReading>(
   key: Key,
   label: string,
@@ -64,32 +69,57 @@ const COMMON_ENGINE_PARAMETERS = [
   defineParameter('oilTemperatureCelsius', 'Oil temp', '°C', 0, [-60, 250]),
 ];
 
-export const ENGINE_PARAMETERS: Record<EngineKind, TrendParameter<keyof EngineValues>[]> = {
-  Jet: [
-    defineParameter('n1Tenths', 'N1', '%', 1, [0, 120]),
-    defineParameter('n2Tenths', 'N2', '%', 1, [0, 120]),
-    ...COMMON_ENGINE_PARAMETERS,
-  ],
-  Turboprop: [
-    defineParameter('torqueTenths', 'Torque', 'ft-lb', 1, [0, 10_000]),
-    defineParameter('npTenths', 'Np', 'rpm', 1, [0, 3000]),
-    defineParameter('ngTenths', 'Ng', '%', 1, [0, 120]),
-    ...COMMON_ENGINE_PARAMETERS,
-  ],
+const JET_PARAMETERS = [
+  defineParameter('n1Tenths', 'N1', '%', 1, [0, 120]),
+  defineParameter('n2Tenths', 'N2', '%', 1, [0, 120]),
+];
+
+/** Each unit has its own key, so a stored value or a draft keeps the unit that it was typed in. */
+const TORQUE_PARAMETERS: Record<TorqueUnit, EngineParameter> = {
+  'ft-lb': defineParameter('torqueFootPoundTenths', 'Torque', 'ft-lb', 1, [0, 10_000]),
+  psi: defineParameter('torquePsiTenths', 'Torque', 'psi', 1, [0, 100]),
+  '%': defineParameter('torquePercentTenths', 'Torque', '%', 1, [0, 160]),
 };
 
-export const ALL_ENGINE_PARAMETERS = uniq(Object.values(ENGINE_PARAMETERS).flat());
+const TURBOPROP_PARAMETERS = [
+  defineParameter('npTenths', 'Np', 'rpm', 1, [0, 3000]),
+  defineParameter('ngTenths', 'Ng', '%', 1, [0, 120]),
+];
+
+export const ALL_ENGINE_PARAMETERS: EngineParameter[] = [
+  ...JET_PARAMETERS,
+  ...Object.values(TORQUE_PARAMETERS),
+  ...TURBOPROP_PARAMETERS,
+  ...COMMON_ENGINE_PARAMETERS,
+];
 
 /**
- * Lists the parameters of engineKind, then any other for which hasValue is true.
- * Values that were recorded before the aircraft's engine kind changed thus stay visible.
+ * Lists the parameters that the aircraft's gauges show, and any other for which hasValue is true.
+ * Values that were recorded before engineKind or torqueUnit changed thus stay visible.
  */
 export function listEngineParameters(
-  engineKind: EngineKind,
-  hasValue: (key: keyof EngineValues) => boolean,
-): TrendParameter<keyof EngineValues>[] {
-  const usedParameters = ALL_ENGINE_PARAMETERS.filter(({ key }) => hasValue(key));
-  return uniq([...ENGINE_PARAMETERS[engineKind], ...usedParameters]);
+  { engineKind, torqueUnit }: EngineConfiguration,
+  hasValue: (key: keyof EngineValues) => boolean = () => false,
+): EngineParameter[] {
+  const gaugeParameters: EngineParameter[] = [
+    ...(engineKind === 'Jet'
+      ? JET_PARAMETERS
+      : [TORQUE_PARAMETERS[torqueUnit], ...TURBOPROP_PARAMETERS]),
+    ...COMMON_ENGINE_PARAMETERS,
+  ];
+  return ALL_ENGINE_PARAMETERS.filter(
+    (parameter) => gaugeParameters.includes(parameter) || hasValue(parameter.key),
+  );
+}
+
+/** Lists the parameters that a table of readings needs. */
+export function listReadingParameters(
+  configuration: EngineConfiguration,
+  readings: EngineValues[],
+): EngineParameter[] {
+  return listEngineParameters(configuration, (key) =>
+    readings.some((reading) => reading[key] !== null),
+  );
 }
 
 export function listEnginePositions(engineCount: number): number[] {

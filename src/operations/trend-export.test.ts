@@ -60,7 +60,13 @@ it('exports a blank value as an empty cell and zero as 0', async () => {
 it('exports torque, Np and Ng in place of N1 and N2 for a turboprop', async () => {
   const { insertTrip, readRows } = await openAircraft({ engineKind: 'Turboprop' });
   await insertTrip('Draft', [
-    { n1Tenths: null, n2Tenths: null, torqueTenths: 19_505, npTenths: 17_000, ngTenths: 987 },
+    {
+      n1Tenths: null,
+      n2Tenths: null,
+      torqueFootPoundTenths: 19_505,
+      npTenths: 17_000,
+      ngTenths: 987,
+    },
   ]);
   const [row = {}] = await readRows();
   expect(Object.entries(row).slice(11, 16)).toEqual([
@@ -77,6 +83,17 @@ it('keeps the values that were recorded before the engine kind changed', async (
   await insertTrip('Draft');
   await updateAircraft({ engineKind: 'Turboprop' });
   expect(await readRows()).toMatchObject([{ 'N1 (%)': '96.4', 'Torque (ft-lb)': '' }]);
+});
+
+it('keeps each torque in the column of its own unit after the unit changed', async () => {
+  const { insertTrip, updateAircraft, readRows } = await openAircraft({ engineKind: 'Turboprop' });
+  await insertTrip('Draft', [{ torqueFootPoundTenths: 19_505 }]);
+  await updateAircraft({ torqueUnit: '%' });
+  await insertTrip('Draft', [{ torquePercentTenths: 874 }]);
+  expect(await readRows()).toMatchObject([
+    { 'Torque (ft-lb)': '1950.5', 'Torque (%)': '' },
+    { 'Torque (ft-lb)': '', 'Torque (%)': '87.4' },
+  ]);
 });
 
 it('includes both ends of a UTC date range', async () => {

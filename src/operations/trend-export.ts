@@ -19,14 +19,14 @@ export async function createTrendOutgoing(
   const lastRow = rows.at(-1);
   if (!firstRow || !lastRow) throw new RuleError('There are no trend readings to send.');
 
-  const { registration, type, serial, engineKind, tripNumber } = lastRow;
+  const { registration, type, serial, tripNumber } = lastRow;
   const [firstDate, lastDate] = [getUtcDate(firstRow.takenAt), getUtcDate(lastRow.takenAt)];
   const dates = formatDateRange(firstDate, lastDate);
   const scopeParts = filter.tripId ? [tripNumber] : [firstDate, 'to', lastDate];
   const file = await writeCsvFile(
     services,
     [registration, ...scopeParts, 'engine trend'],
-    createTrendCsv(rows, engineKind),
+    createTrendCsv(rows, lastRow),
   );
   const aircraftText = joinDetails(registration, type, serial && `S/N ${serial}`);
   return {

@@ -1,6 +1,9 @@
-import type { EngineKind } from '@/domain/aircraft';
 import { getUtcDate } from '@/domain/dates';
-import { CONDITION_PARAMETERS, listEngineParameters } from '@/domain/trend';
+import {
+  CONDITION_PARAMETERS,
+  type EngineConfiguration,
+  listReadingParameters,
+} from '@/domain/trend';
 import type { TrendExportRow } from '@/domain/trend-export';
 import { convertScaledCell, formatCsv } from './csv';
 
@@ -17,11 +20,8 @@ const IDENTITY_HEADERS = [
 ];
 
 /** One row per reading, as docs/trend-export.md describes. A blank value is a blank cell. */
-export function createTrendCsv(rows: TrendExportRow[], engineKind: EngineKind): string {
-  const parameters = [
-    ...CONDITION_PARAMETERS,
-    ...listEngineParameters(engineKind, (key) => rows.some((row) => row[key] !== null)),
-  ];
+export function createTrendCsv(rows: TrendExportRow[], configuration: EngineConfiguration): string {
+  const parameters = [...CONDITION_PARAMETERS, ...listReadingParameters(configuration, rows)];
   return formatCsv([
     [...IDENTITY_HEADERS, ...parameters.map(({ label, unit }) => `${label} (${unit})`)],
     ...rows.map((row) => [

@@ -175,16 +175,24 @@ test('notes a close with an open checklist', async () => {
 
 describe('trend section', () => {
   function createTrendSheet(engineKind: 'Jet' | 'Turboprop') {
+    const turbopropReading = {
+      n1Tenths: null,
+      n2Tenths: null,
+      torqueFootPoundTenths: 21_500,
+      ngTenths: 984,
+    };
     return createSheet({
       aircraft: { engineKind },
       beforeClose: (transaction, { tripId }) =>
-        insertTrendEntryFixture(transaction, tripId, [{ torqueTenths: 21_500, ngTenths: 984 }]),
+        insertTrendEntryFixture(transaction, tripId, [
+          engineKind === 'Jet' ? {} : turbopropReading,
+        ]),
     });
   }
 
   test("shows a jet's values", async () => {
     expect(renderText(await createTrendSheet('Jet'))).toContain(
-      'Jan 10 17:00 1 43,000 -56.0 212 96.4 93.1 688 610.0 78.0 84',
+      'Jan 10 1 43,000 -56.0 212 96.4 93.1 688 610.0 78.0 84',
     );
   });
 

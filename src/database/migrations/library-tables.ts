@@ -7,6 +7,7 @@ CREATE TABLE aircraft (
   operator TEXT,
   engine_count INTEGER NOT NULL CHECK (engine_count BETWEEN 1 AND 4),
   engine_kind TEXT NOT NULL CHECK (engine_kind IN ('Jet', 'Turboprop')),
+  torque_unit TEXT NOT NULL CHECK (torque_unit IN ('ft-lb', 'psi', '%')),
   engine_serials_json TEXT NOT NULL,
   is_archived INTEGER NOT NULL DEFAULT 0,
   search_text TEXT NOT NULL,

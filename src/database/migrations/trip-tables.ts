@@ -120,7 +120,10 @@ CREATE TABLE trend_readings (
   ias_knots INTEGER,
   n1_tenths INTEGER,
   n2_tenths INTEGER,
-  torque_tenths INTEGER,
+  -- A column per unit, so that a change of the aircraft's torque_unit relabels no reading.
+  torque_foot_pound_tenths INTEGER,
+  torque_psi_tenths INTEGER,
+  torque_percent_tenths INTEGER,
   np_tenths INTEGER,
   ng_tenths INTEGER,
   itt_celsius INTEGER,

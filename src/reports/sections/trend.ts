@@ -1,13 +1,14 @@
-import { formatMonthDay, formatUtcTime, getUtcDate } from '@/domain/dates';
+import { formatMonthDay, getUtcDate } from '@/domain/dates';
 import { formatDecimal } from '@/domain/decimal';
-import { CONDITION_PARAMETERS, ENGINE_PARAMETERS, type TrendReading } from '@/domain/trend';
+import { CONDITION_PARAMETERS, listReadingParameters, type TrendReading } from '@/domain/trend';
 import type { TripSheet } from '@/domain/trip';
 import type { Html } from '../html';
 import { type Column, renderTable } from '../report-table';
 
+/** Omits the time of day, which is only an estimate for a reading typed after the flight. */
 export function renderTrend({ aircraft, legs, trendReadings }: TripSheet): Html[] {
   const legNumbers = new Map(legs.map(({ id }, index) => [id, index + 1]));
-  const parameters = [...CONDITION_PARAMETERS, ...ENGINE_PARAMETERS[aircraft.engineKind]];
+  const parameters = [...CONDITION_PARAMETERS, ...listReadingParameters(aircraft, trendReadings)];
   const valueColumns = parameters.map(
     ({ key, label, unit, fractionDigits, maximum }): Column<TrendReading> => ({
       label,
@@ -25,11 +26,10 @@ export function renderTrend({ aircraft, legs, trendReadings }: TripSheet): Html[
     rows: trendReadings,
     columns: [
       {
-        label: 'Time',
+        label: 'Date',
         unit: 'UTC',
-        width: 82,
-        getCell: ({ takenAt }) =>
-          `${formatMonthDay(getUtcDate(takenAt))} ${formatUtcTime(takenAt)}`,
+        width: 52,
+        getCell: ({ takenAt }) => formatMonthDay(getUtcDate(takenAt)),
       },
       { label: 'Leg', width: 32, getCell: ({ legId }) => legNumbers.get(legId ?? '') ?? null },
       { label: 'Eng', width: 34, getCell: (reading) => reading.enginePosition },

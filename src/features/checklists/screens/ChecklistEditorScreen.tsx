@@ -9,11 +9,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { findAircraft } from '@/database/aircraft';
+import { getAircraft } from '@/database/aircraft';
 import { listChecklistItems } from '@/database/checklists';
 import type { Reader } from '@/database/database';
 import type { ChecklistItem } from '@/domain/checklist';
-import { RuleError } from '@/domain/rule-error';
 import { formatCount, normalizeSearchText } from '@/domain/text';
 import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
@@ -29,8 +28,7 @@ const SEARCHABLE_ITEM_COUNT = 10;
 type Checklist = { aircraftId: string; registration: string; items: ChecklistItem[] };
 
 async function getChecklist(reader: Reader, aircraftId: string): Promise<Checklist> {
-  const aircraft = await findAircraft(reader, aircraftId);
-  if (!aircraft) throw new RuleError('This aircraft was deleted.');
+  const aircraft = await getAircraft(reader, aircraftId);
   const items = await listChecklistItems(reader, aircraftId);
   return { aircraftId, registration: aircraft.registration, items };
 }

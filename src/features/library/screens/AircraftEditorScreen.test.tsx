@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { findAircraft, getAircraft } from '@/database/aircraft';
-import { listDraftsByKind } from '@/database/form-drafts';
-import { insertAircraftFixture } from '../../../../dev/fixtures';
+import { listDraftsByKind, saveDraft } from '@/database/form-drafts';
+import { insertAircraftFixture, insertTripFixture } from '../../../../dev/fixtures';
 import { renderApp } from '../../../../test/render-app';
 import { fillField, pressButton, pressRadio, typeText } from '../../../../test/user-actions';
 
@@ -74,4 +74,48 @@ it('keeps the stored counters when an edit to them is left without Done', async 
 
   const aircraft = await app.read((reader) => getAircraft(reader, app.seeded));
   expect(aircraft.counters[0]?.hourTenths).toBe(12_000);
+});
+
+it('stores the torque unit of a turboprop', async () => {
+  const app = await renderStoredAircraft();
+  await pressRadio('Turboprop');
+  await pressRadio('psi');
+
+  const aircraft = await app.read((reader) => getAircraft(reader, app.seeded));
+  expect(aircraft.torqueUnit).toBe('psi');
+});
+
+it('warns when another aircraft has the typed registration', async () => {
+  await renderApp({
+    seed: (transaction) => insertAircraftFixture(transaction),
+    getRoutes: () => [{ name: 'AircraftEditor', params: { aircraftId: 'new' } }],
+  });
+  await typeText('Registration', 'n482ts');
+
+  expect(await screen.findByText(/^N482TS is already in your Library/)).toBeVisible();
+});
+
+it('asks for the starting values when Done follows a quick-add with no typing', async () => {
+  await renderApp({
+    getRoutes: () => [
+      { name: 'AircraftEditor', params: { aircraftId: 'new', registration: 'N19KA' } },
+    ],
+  });
+  await pressButton('Done');
+
+  expect(await screen.findByText('Airframe hours is required.')).toBeVisible();
+});
+
+it('offers the engine count when a draft changed it before the first trip', async () => {
+  await renderApp({
+    seed: async (transaction) => {
+      const aircraftId = await insertAircraftFixture(transaction, { id: 'stored' });
+      const draft = { kind: 'aircraft', recordId: aircraftId, parentId: null, title: '' } as const;
+      await saveDraft(transaction, draft, { engineCount: 1 });
+      await insertTripFixture(transaction, { aircraftId });
+    },
+    getRoutes: () => [{ name: 'AircraftEditor', params: { aircraftId: 'stored' } }],
+  });
+
+  expect(await screen.findByRole('radio', { name: '2' })).toBeVisible();
 });

@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 import { FormLoader, type LoadedForm } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
-import { FormSegmentedField } from '@/components/form/FormSegmentedField';
-import { FormTextField } from '@/components/form/FormTextField';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
-import { FieldRow } from '@/components/ui/FieldRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { createOptions } from '@/components/ui/SegmentedControl';
 import {
   findAircraft,
   hasTrips,
@@ -22,10 +16,10 @@ import {
   getParsedAircraft,
   isCounterField,
 } from '@/domain/aircraft-form';
-import { formatCount } from '@/domain/text';
 import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useAutosavedForm } from '@/hooks/use-autosaved-form';
 import { useServices } from '@/providers/app-context';
+import { AircraftDetailsCard } from '../components/AircraftDetailsCard';
 import { AircraftTotalsCards } from '../components/AircraftTotalsCards';
 import { LibraryEntryActions } from '../components/LibraryEntryActions';
 
@@ -55,6 +49,15 @@ function AircraftForm({ source, tripId }: FormProps): ReactNode {
     },
   });
 
+  // A draft from before the first trip may hold another count, which the pilot must be able to undo.
+  const isEngineCountFixed = source.hasTrips && source.draftValues?.engineCount === undefined;
+
+  async function submitAircraft(): Promise<boolean> {
+    // The registration from quick-add is the pilot's input, although this form has not changed.
+    if (!isStored && source.values.registration !== '') await form.markEdited();
+    return form.submit();
+  }
+
   function leaveEditor(): void {
     const isAdded = form.getValues().registration.trim() !== '';
     if (tripId && isAdded) navigation.popTo('Trip', { tripId, addedAircraftId: recordId });
@@ -63,7 +66,7 @@ function AircraftForm({ source, tripId }: FormProps): ReactNode {
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, submit: submitAircraft }}
       title={isStored ? 'Edit aircraft' : 'New aircraft'}
       isWide
       onDone={leaveEditor}
@@ -72,49 +75,11 @@ function AircraftForm({ source, tripId }: FormProps): ReactNode {
         first={
           <>
             <SectionHeader title="Details" />
-            <Card>
-              <FieldRow>
-                <FormTextField
-                  form={form}
-                  name="registration"
-                  label="Registration"
-                  autoCapitalize="characters"
-                />
-                <FormTextField
-                  form={form}
-                  name="serial"
-                  label="Serial number"
-                  autoCapitalize="characters"
-                />
-              </FieldRow>
-              <FormTextField
-                form={form}
-                name="type"
-                label="Type"
-                placeholder="Make and model"
-                autoCapitalize="words"
-              />
-              <FormTextField form={form} name="operator" label="Operator" autoCapitalize="words" />
-              <FormSegmentedField
-                form={form}
-                name="engineKind"
-                label="Engine kind"
-                options={createOptions(['Jet', 'Turboprop'] as const)}
-              />
-              {source.hasTrips ? (
-                <AppText variant="caption" color="muted">
-                  {formatCount(source.values.engineCount, 'engine')}. The count is fixed once the
-                  aircraft has a trip.
-                </AppText>
-              ) : (
-                <FormSegmentedField
-                  form={form}
-                  name="engineCount"
-                  label="Engines"
-                  options={createOptions([1, 2, 3, 4])}
-                />
-              )}
-            </Card>
+            <AircraftDetailsCard
+              form={form}
+              aircraftId={recordId}
+              fixedEngineCount={isEngineCountFixed ? source.values.engineCount : null}
+            />
           </>
         }
         second={

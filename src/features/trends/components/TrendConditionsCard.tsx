@@ -58,7 +58,7 @@ export function TrendConditionsCard({ form, legs }: Props): ReactNode {
       accessory={legs.length > 0 && <LegChip form={form} legs={legs} />}
       style={styles.card}
     >
-      <TrendFields form={form} fields={CONDITION_FIELDS} />
+      <TrendFields form={form} fields={CONDITION_FIELDS} maxColumnCount={3} />
     </Card>
   );
 }

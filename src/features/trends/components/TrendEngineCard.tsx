@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { type EngineValues, listEnginePositions, type TrendParameter } from '@/domain/trend';
+import { type EngineParameter, listEnginePositions } from '@/domain/trend';
 import { getEngineFieldName, type TrendFormValues } from '@/domain/trend-form';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { EngineSelector } from './EngineSelector';
@@ -8,7 +8,7 @@ import { TrendFieldError, TrendFields } from './TrendFields';
 
 type Props = {
   form: AutosavedForm<TrendFormValues>;
-  parameters: TrendParameter<keyof EngineValues>[];
+  parameters: EngineParameter[];
   engineCount: number;
   position: number;
   onPositionChange(position: number): void;
@@ -48,7 +48,8 @@ export function TrendEngineCard(props: Props): ReactNode {
         )),
       )}
       <Card>
-        <TrendFields form={form} fields={fields} />
+        {/* A value such as "6240.5 pph" needs more than a third of a phone. */}
+        <TrendFields form={form} fields={fields} maxColumnCount={2} />
       </Card>
     </>
   );

@@ -11,18 +11,17 @@ import { formatShortDecimal } from '@/domain/decimal';
 import { joinDetails } from '@/domain/text';
 import {
   CONDITION_PARAMETERS,
-  type EngineValues,
+  type EngineParameter,
   formatReadingLeg,
-  listEngineParameters,
+  listReadingParameters,
   type TrendEntry,
-  type TrendParameter,
   type TrendReading,
 } from '@/domain/trend';
 import type { TripSheet } from '@/domain/trip';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
 
-type TableProps = { readings: TrendReading[]; parameters: TrendParameter<keyof EngineValues>[] };
+type TableProps = { readings: TrendReading[]; parameters: EngineParameter[] };
 
 function formatValue(value: number | null, fractionDigits: number): string {
   return value === null ? '–' : formatShortDecimal(value, fractionDigits).replace('-', '−');
@@ -100,9 +99,7 @@ type Props = {
 export function TrendEntryCard({ entry, sheet, isUnfinished, onEdit }: Props): ReactNode {
   const { isStacked, hasTwoColumns } = useWindowLayout();
   const title = formatReadingLeg(sheet.legs, entry[0].legId);
-  const parameters = listEngineParameters(sheet.aircraft.engineKind, (key) =>
-    entry.some((reading) => reading[key] !== null),
-  );
+  const parameters = listReadingParameters(sheet.aircraft, entry);
   const enginesPerPhoneTable = isStacked ? 1 : 2;
   const enginesPerTable = hasTwoColumns ? entry.length : enginesPerPhoneTable;
   return (

@@ -68,18 +68,12 @@ export function TrendFieldError({ form, name, title, action }: ErrorProps): Reac
   return <Banner tone="danger" title={title} message={message} action={action} />;
 }
 
+type GridProps = { form: TrendForm; fields: TrendField[]; maxColumnCount: 2 | 3 };
+
 /** A grid of number fields. They are too narrow for a message, so errors follow their row. */
-export function TrendFields({
-  form,
-  fields,
-}: {
-  form: TrendForm;
-  fields: TrendField[];
-}): ReactNode {
-  const { isNarrow, isStacked } = useWindowLayout();
-  // "2230.5 ft-lb" needs more than a third of a phone.
-  const hasLongValues = fields.some((field) => field.key === 'torqueTenths');
-  const columnCount = isNarrow || hasLongValues ? 2 : 3;
+export function TrendFields({ form, fields, maxColumnCount }: GridProps): ReactNode {
+  const { isNarrow, isStacked, fontScale } = useWindowLayout();
+  const columnCount = isNarrow || fontScale > 1 ? 2 : maxColumnCount;
   return chunk(fields, isStacked ? 1 : columnCount).map((rowFields, rowIndex) => (
     <View key={rowIndex} style={styles.row}>
       <FieldRow>

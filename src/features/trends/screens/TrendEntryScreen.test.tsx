@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listTripReadings } from '@/database/trend-readings';
-import type { EngineKind } from '@/domain/aircraft';
+import type { AircraftDetails } from '@/domain/aircraft';
+import type { TrendReading } from '@/domain/trend';
 import {
   insertAircraftFixture,
   insertLegFixture,
@@ -10,14 +11,20 @@ import {
 import { renderApp } from '../../../../test/render-app';
 import { fillField, pressButton, pressRadio, typeText } from '../../../../test/user-actions';
 
-async function renderEntry({ engineKind = 'Jet' as EngineKind, isStored = false } = {}) {
+async function renderEntry({
+  aircraft = {} as Partial<AircraftDetails>,
+  reading = {} as Partial<TrendReading>,
+  isStored = false,
+} = {}) {
   const app = await renderApp({
     seed: async (transaction) => {
-      const aircraftId = await insertAircraftFixture(transaction, { engineKind });
+      const aircraftId = await insertAircraftFixture(transaction, aircraft);
       const tripId = await insertTripFixture(transaction, { aircraftId });
       await insertLegFixture(transaction, { tripId, id: 'first' });
       await insertLegFixture(transaction, { tripId, id: 'second', date: '2027-01-09' });
-      const entryId = isStored ? await insertTrendEntryFixture(transaction, tripId) : 'new';
+      const entryId = isStored
+        ? await insertTrendEntryFixture(transaction, tripId, [reading])
+        : 'new';
       return { tripId, entryId };
     },
     getRoutes: ({ tripId, entryId }) => [
@@ -62,13 +69,35 @@ it('makes OAT negative with the sign button', async () => {
 });
 
 it('stores torque, Np and Ng for a turboprop', async () => {
-  const app = await renderEntry({ engineKind: 'Turboprop' });
+  const app = await renderEntry({ aircraft: { engineKind: 'Turboprop' } });
   await fillField('Torque', '1950');
   await fillField('Np', '1700');
   await fillField('Ng', '98.7');
 
   expect(await app.listReadings()).toMatchObject([
-    { torqueTenths: 19_500, npTenths: 17_000, ngTenths: 987 },
+    { torqueFootPoundTenths: 19_500, npTenths: 17_000, ngTenths: 987 },
+  ]);
+});
+
+it("stores torque in the aircraft's unit", async () => {
+  const app = await renderEntry({ aircraft: { engineKind: 'Turboprop', torqueUnit: 'psi' } });
+  await fillField('Torque', '36.9');
+
+  expect(await app.listReadings()).toMatchObject([
+    { torquePsiTenths: 369, torqueFootPoundTenths: null },
+  ]);
+});
+
+it("keeps a reading's torque unit when it is edited after the aircraft's unit changed", async () => {
+  const app = await renderEntry({
+    aircraft: { engineKind: 'Turboprop', torqueUnit: '%' },
+    reading: { torquePsiTenths: 369 },
+    isStored: true,
+  });
+  await fillField('ITT', '701');
+
+  expect(await app.listReadings()).toMatchObject([
+    { ittCelsius: 701, torquePsiTenths: 369, torquePercentTenths: null },
   ]);
 });
 

@@ -35,14 +35,14 @@ type Loaded = { values: TrendFormValues; isStored: boolean; sheet: TripSheet };
 function TrendForm({ source }: { source: LoadedForm<Loaded> }): ReactNode {
   const { recordId: entryId, isStored, sheet } = source;
   const { id: tripId, aircraftId, legs } = sheet;
-  const { engineCount, engineKind } = sheet.aircraft;
+  const { engineCount } = sheet.aircraft;
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const options = { engineCount, decimalSeparator: useServices().locale.decimalSeparator };
 
   const initialValues = { ...source.values, ...source.draftValues };
   const positions = listEnginePositions(engineCount);
-  const parameters = listEngineParameters(engineKind, (key) =>
+  const parameters = listEngineParameters(sheet.aircraft, (key) =>
     positions.some((other) => initialValues[getEngineFieldName(key, other)] !== ''),
   );
   const [position, setPosition] = useState(

@@ -5,15 +5,14 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
-import { findAircraft } from '@/database/aircraft';
+import { getAircraft } from '@/database/aircraft';
 import type { Reader } from '@/database/database';
 import { listDraftsByKind } from '@/database/form-drafts';
 import { getTrendSummary } from '@/database/trend-export';
 import { getTrip } from '@/database/trips';
 import type { Aircraft } from '@/domain/aircraft';
 import type { FormDraft } from '@/domain/form-draft';
-import { RuleError } from '@/domain/rule-error';
-import { CONDITION_PARAMETERS, ENGINE_PARAMETERS } from '@/domain/trend';
+import { CONDITION_PARAMETERS, listEngineParameters } from '@/domain/trend';
 import { getDateBoundsError, OPEN_DATE_BOUNDS } from '@/domain/trend-export';
 import { SendButtons } from '@/features/export/components/SendButtons';
 import { type RootStackParams, type ScreenProps, useAppNavigation } from '@/features/routes';
@@ -32,8 +31,7 @@ type Loaded = { aircraft: Aircraft; drafts: (FormDraft & { tripNumber: string })
 
 /** Reads the aircraft, and the unfinished readings of the trips in scope. */
 async function loadExport(reader: Reader, { aircraftId, tripId }: Scope): Promise<Loaded> {
-  const aircraft = await findAircraft(reader, aircraftId);
-  if (!aircraft) throw new RuleError('This aircraft was deleted.');
+  const aircraft = await getAircraft(reader, aircraftId);
   const drafts: Loaded['drafts'] = [];
   for (const draft of await listDraftsByKind(reader, 'trendEntry')) {
     if (draft.parentId === null || (tripId && draft.parentId !== tripId)) continue;
@@ -45,7 +43,7 @@ async function loadExport(reader: Reader, { aircraftId, tripId }: Scope): Promis
 
 function FileContents({ aircraft }: { aircraft: Aircraft }): ReactNode {
   const navigation = useAppNavigation();
-  const parameters = [...CONDITION_PARAMETERS, ...ENGINE_PARAMETERS[aircraft.engineKind]];
+  const parameters = [...CONDITION_PARAMETERS, ...listEngineParameters(aircraft)];
   const isSerialMissing = aircraft.engineSerials.includes(null);
   return (
     <ListGroup>
