@@ -18,6 +18,8 @@ test('aircraft pages', async ({ page }) => {
   await captureScreen(page, 'library-aircraft-list');
   await pressButton(page, 'N482TS');
   await captureScreen(page, 'library-aircraft');
+  await page.getByRole('img', { name: /ITT readings/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'library-aircraft-trips');
   await pressButton(page, 'History of totals');
   await captureScreen(page, 'library-counter-history');
 });
@@ -41,12 +43,17 @@ test('aircraft editor', async ({ page }) => {
   await captureScreen(page, 'library-delete');
   await openScreen(page, [{ name: 'AircraftEditor', params: { aircraftId: 'new' } }]);
   await captureScreen(page, 'library-aircraft-editor-new');
+  await fillField(page, 'Registration', 'N19KA');
+  await pressRadio(page, 'Turboprop');
+  await page.getByText(/^N19KA is already/).waitFor();
+  await captureScreen(page, 'library-aircraft-editor-duplicate');
 });
 
 test('people', async ({ page }) => {
   await openPreview(page);
   await pressTab(page, 'Library');
   await pressButton(page, /^Pilots, /);
+  await captureScreen(page, 'library-pilot-list');
   await pressButton(page, 'Sam Okafor');
   await captureScreen(page, 'library-pilot-editor');
   await pressButton(page, 'Back');

@@ -52,7 +52,7 @@ function insertBusyAircraft(page: Page) {
     const tripId = await fixtures.insertTripFixture(transaction, { aircraftId });
     const legId = await fixtures.insertLegFixture(transaction, { tripId });
     await fixtures.insertSquawkFixture(transaction, { aircraftId, tripId, status: 'Closed' });
-    const reading = { legId, ittCelsius: 846, fuelFlowTenths: 62_400 };
+    const reading = { legId, ittCelsius: 846, fuelFlowTenths: 62_405 };
     const entryId = await fixtures.insertTrendEntryFixture(transaction, tripId, [
       reading,
       reading,
@@ -90,6 +90,8 @@ test('squawks', async ({ page }) => {
   await page.getByText(/^As they stood/).waitFor();
   await captureScreen(page, 'maintenance-squawks-closed-trip');
   await pressButton(page, 'Back');
+  await page.getByText(/^Grounding squawk: /).waitFor();
+  await captureScreen(page, 'maintenance-aircraft-grounded');
   await page.getByRole('img', { name: /240|241/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'maintenance-aircraft-sections');
   await pressButton(page, /^Closed squawks/);
@@ -101,7 +103,9 @@ test('empty states of a turboprop', async ({ page }) => {
   const { aircraftId, tripId } = await writeRecords(page, async (transaction, fixtures) => {
     const id = await fixtures.insertAircraftFixture(transaction, {
       registration: 'N12PC',
+      type: 'Pilatus PC-12 NG',
       engineKind: 'Turboprop',
+      torqueUnit: 'psi',
       engineCount: 1,
     });
     return {
@@ -120,7 +124,7 @@ test('empty states of a turboprop', async ({ page }) => {
   await captureScreen(page, 'maintenance-trends-empty');
   await pressButton(page, 'Add reading');
   await captureScreen(page, 'maintenance-trend-entry-empty');
-  await fillField(page, 'Torque', '2230.5');
+  await fillField(page, 'Torque', '36.9');
   await fillField(page, 'Np', '1700');
   await fillField(page, 'ITT', '742');
   await captureScreen(page, 'maintenance-trend-entry-turboprop');
@@ -131,6 +135,10 @@ test('empty states of a turboprop', async ({ page }) => {
   await captureScreen(page, 'maintenance-squawks-empty');
   await pressButton(page, 'Add squawk');
   await captureScreen(page, 'maintenance-squawk-new');
+  await pressRadio(page, 'Grounding');
+  await pressButton(page, 'Done');
+  await page.getByText('Description is required.').waitFor();
+  await captureScreen(page, 'maintenance-squawk-errors');
 });
 
 test('checklists', async ({ page }) => {
@@ -161,6 +169,10 @@ test('checklists', async ({ page }) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'Reorder');
   await captureScreen(page, 'maintenance-checklist-reorder');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Pitot covers on');
+  await pressButton(page, 'Delete item');
+  await captureScreen(page, 'maintenance-checklist-item-delete');
 });
 
 test('trends', async ({ page }) => {

@@ -75,3 +75,13 @@ it('refuses to delete a passenger who is on an unfinished leg', async () => {
   });
   await expect(deletion).rejects.toThrow('in use');
 });
+
+it('refuses to delete an aircraft that has an unfinished squawk', async () => {
+  const deletion = database.write(async (transaction) => {
+    const id = await insertAircraftFixture(transaction);
+    const draft = { kind: 'squawk', recordId: 'squawk', parentId: id, title: 'Squawk' } as const;
+    await saveDraft(transaction, draft, { system: 'Lights' });
+    await deleteLibraryEntry(transaction, 'aircraft', id);
+  });
+  await expect(deletion).rejects.toThrow('N482TS is in use, so it can only be archived.');
+});

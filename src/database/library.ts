@@ -26,7 +26,8 @@ const TABLES: Record<LibraryKind, LibraryTable> = {
     title: 'registration',
     detail: "coalesce(type || ' · ' || operator, type, operator)",
     usage: `SELECT 1 FROM trips WHERE aircraft_id = :id
-      UNION ALL SELECT 1 FROM squawks WHERE aircraft_id = :id`,
+      UNION ALL SELECT 1 FROM squawks WHERE aircraft_id = :id
+      UNION ALL SELECT 1 FROM form_drafts WHERE parent_id = :id AND kind = 'squawk'`,
   },
   pilot: {
     name: 'pilots',

@@ -12,15 +12,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
 import { getAircraft } from '@/database/aircraft';
+import { countClosedSquawks, listOpenSquawks } from '@/database/squawks';
 import type { Aircraft } from '@/domain/aircraft';
 import { joinDetails } from '@/domain/text';
 import type { ScreenProps } from '@/features/routes';
 import { AircraftSquawksSection } from '@/features/squawks/components/AircraftSquawksSection';
+import { GroundingBanner } from '@/features/squawks/components/GroundingBanner';
 import { AircraftTrendSection } from '@/features/trends/components/AircraftTrendSection';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useDraftsByKind } from '@/hooks/use-drafts';
 import { spacing } from '@/theme/metrics';
 import { CounterTable } from '../components/CounterTable';
+import { LatestTripsSection } from '../components/LatestTripsSection';
 
 function AircraftSummary({ aircraft }: { aircraft: Aircraft }): ReactNode {
   const { registration, type, serial, operator, isArchived, counters } = aircraft;
@@ -47,29 +50,33 @@ function AircraftSummary({ aircraft }: { aircraft: Aircraft }): ReactNode {
 
 export function AircraftScreen({ route, navigation }: ScreenProps<'Aircraft'>): ReactNode {
   const { aircraftId } = route.params;
-  const query = useDatabaseQuery(['aircraft', aircraftId], (reader) =>
-    getAircraft(reader, aircraftId),
-  );
+  const query = useDatabaseQuery(['aircraftPage', aircraftId], async (reader) => ({
+    aircraft: await getAircraft(reader, aircraftId),
+    openSquawks: await listOpenSquawks(reader, aircraftId),
+    closedSquawkCount: await countClosedSquawks(reader, aircraftId),
+  }));
   const hasDraft = useDraftsByKind('aircraft').some((draft) => draft.recordId === aircraftId);
-  const aircraft = query.data;
 
   function editAircraft(): void {
     navigation.navigate('AircraftEditor', { aircraftId });
   }
 
-  if (!aircraft) {
+  if (!query.data || query.isError) {
     return (
       <Screen title="Aircraft">
         <LoadState query={query} />
       </Screen>
     );
   }
+
+  const { aircraft, openSquawks, closedSquawkCount } = query.data;
   return (
     <Screen
       title="Aircraft"
       isWide
       action={<Button label="Edit" variant="text" onPress={editAircraft} />}
     >
+      <GroundingBanner squawks={openSquawks} parentId={aircraftId} />
       {hasDraft && (
         <Banner
           tone="warning"
@@ -83,12 +90,6 @@ export function AircraftScreen({ route, navigation }: ScreenProps<'Aircraft'>): 
             <AircraftSummary aircraft={aircraft} />
             <ListGroup>
               <ListRow
-                icon="documents-outline"
-                title="Trips"
-                aria-label="Trips"
-                onPress={() => navigation.navigate('AircraftTrips', { aircraftId })}
-              />
-              <ListRow
                 icon="time-outline"
                 title="History of totals"
                 aria-label="History of totals"
@@ -101,11 +102,16 @@ export function AircraftScreen({ route, navigation }: ScreenProps<'Aircraft'>): 
                 onPress={() => navigation.navigate('ChecklistEditor', { aircraftId })}
               />
             </ListGroup>
+            <AircraftSquawksSection
+              aircraftId={aircraftId}
+              openSquawks={openSquawks}
+              closedCount={closedSquawkCount}
+            />
           </>
         }
         second={
           <>
-            <AircraftSquawksSection aircraft={aircraft} />
+            <LatestTripsSection aircraftId={aircraftId} />
             <AircraftTrendSection aircraft={aircraft} />
           </>
         }
