@@ -22,10 +22,14 @@ export type AutosavedForm<Values extends FieldValues> = {
   commitField(name: Path<Values>): void;
   /** Saves a draft even of untouched values, so that Done writes them. False means it failed. */
   markEdited(): Promise<boolean>;
+  /** Reverses markEdited: deletes the draft unless a field has changed. */
+  unmarkEdited(): void;
   /** Done: resolves true when everything is written, or else points to the first error. */
   submit(): Promise<boolean>;
   /** Drops unwritten input and ends saving. task, such as a delete, joins the transaction. */
   discard(task?: (transaction: Transaction) => Promise<void>): Promise<void>;
+  /** Discards if requestConfirmation resolves true. Until then a blur writes no record. */
+  discardIfConfirmed(requestConfirmation: () => Promise<boolean | null>): Promise<boolean>;
   retrySave(): void;
   /** Returns the cause of the last failed write, or null. */
   getSaveError(): unknown;
@@ -52,6 +56,7 @@ export function createAutosavedForm<Values extends FieldValues, Parsed>(
 ): FormParts<Values, Parsed> {
   let saveError: unknown = null;
   let isUnfinished = source.draftValues !== null;
+  let isDiscardPending = false;
   const statusListeners = new Set<() => void>();
 
   const fieldNames = Object.keys(source.values) as Path<Values>[];
@@ -78,7 +83,20 @@ export function createAutosavedForm<Values extends FieldValues, Parsed>(
   }
 
   function commitForm(): void {
-    void autosave.writeRecord('automatic');
+    if (!isDiscardPending) void autosave.writeRecord('automatic');
+  }
+
+  async function discardIfConfirmed(
+    requestConfirmation: () => Promise<boolean | null>,
+  ): Promise<boolean> {
+    isDiscardPending = true;
+    try {
+      if (!(await requestConfirmation())) return false;
+      await autosave.discard();
+      return true;
+    } finally {
+      isDiscardPending = false;
+    }
   }
 
   function setValues(changes: Partial<Values>): void {
@@ -95,12 +113,16 @@ export function createAutosavedForm<Values extends FieldValues, Parsed>(
   async function submitForm(): Promise<boolean> {
     if (await autosave.writeRecord('done')) return true;
     const isValid = await fields.trigger(undefined, { shouldFocus: true });
-    if (!isValid) showToast({ message: 'Check the highlighted fields.', tone: 'danger' });
+    if (!isValid) showToast({ message: 'Check the highlighted fields.', tone: 'warning' });
     return false;
   }
 
   function connectForm(): () => void {
-    if (source.draftValues) void fields.trigger();
+    if (source.draftValues) {
+      void fields.trigger();
+      // No later write would delete a draft that equals its record.
+      if (!autosave.hasChanges()) void autosave.saveDraft();
+    }
     return fields.subscribe({
       formState: { values: true },
       callback: () => {
@@ -132,8 +154,13 @@ export function createAutosavedForm<Values extends FieldValues, Parsed>(
         autosave.markEdited();
         return autosave.saveDraft();
       },
+      unmarkEdited: () => {
+        autosave.unmarkEdited();
+        void autosave.saveDraft();
+      },
       submit: submitForm,
       discard: autosave.discard,
+      discardIfConfirmed,
       retrySave,
       getSaveError: () => saveError,
       isUnfinished: () => isUnfinished,

@@ -124,3 +124,18 @@ it('writes nothing after discard', async () => {
   await autosave.writeRecord('automatic');
   expect(await getRecord()).toBeNull();
 });
+
+it('leaves no draft when one is requested during a write of the same values', async () => {
+  const { autosave, typeName, getDraft } = await createHarness();
+  await typeName('Lee');
+  await Promise.all([autosave.writeRecord('automatic'), autosave.saveDraft()]);
+  expect(await getDraft()).toBeNull();
+});
+
+it('keeps a draft that is requested during a write that fails', async () => {
+  const { autosave, state, getDraft } = await createHarness();
+  state.values = { ...state.values, name: 'Lee' };
+  state.isFailing = true;
+  await Promise.all([autosave.writeRecord('automatic'), autosave.saveDraft()]);
+  expect(await getDraft()).toEqual({ name: 'Lee' });
+});

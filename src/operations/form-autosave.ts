@@ -29,6 +29,8 @@ export type FormAutosave<Values, Parsed> = {
   hasChanges(): boolean;
   /** Treats the values as edited even if they equal the defaults. */
   markEdited(): void;
+  /** Reverses markEdited. Values that differ from the defaults still count as changes. */
+  unmarkEdited(): void;
   /** Resolves false when the write failed. */
   saveDraft(): Promise<boolean>;
   /** Writes the record when it has valid changes. Resolves true when nothing is left unwritten. */
@@ -48,6 +50,15 @@ type Options<Values, Parsed> = {
   onErrorChange(error: unknown): void;
 };
 
+function listDifferentFields<Values extends object>(
+  values: Values,
+  bases: Values[],
+): (keyof Values)[] {
+  return (Object.keys(values) as (keyof Values)[]).filter((name) =>
+    bases.some((base) => !isEqual(values[name], base[name])),
+  );
+}
+
 export function createFormAutosave<Values extends object, Parsed>(
   options: Options<Values, Parsed>,
 ): FormAutosave<Values, Parsed> {
@@ -64,29 +75,40 @@ export function createFormAutosave<Values extends object, Parsed>(
   /** Includes the fields of a pending write, since that write may still fail. */
   function listChangedFields(values: Values): (keyof Values)[] {
     const bases = pendingWrite ? [written.values, pendingWrite.values] : [written.values];
-    return (Object.keys(values) as (keyof Values)[]).filter((name) =>
-      bases.some((base) => !isEqual(values[name], base[name])),
-    );
+    return listDifferentFields(values, bases);
   }
 
   function hasChanges(): boolean {
     return !isDiscarded && (isMarkedEdited || listChangedFields(getValues()).length > 0);
   }
 
+  /** Saves values as the draft, or deletes the draft if they are written. True means saved. */
+  async function replaceDraft(transaction: Transaction, values: Values): Promise<boolean> {
+    const changedFields = listDifferentFields(values, [written.values]);
+    if (!isMarkedEdited && changedFields.length === 0) {
+      await deleteDraft(transaction, key);
+      return false;
+    }
+    // The draft of a stored record holds only its changes, so other fields stay current.
+    const draftValues = written.isStored ? pick(values, changedFields) : values;
+    await saveDraft(transaction, { ...key, ...rules.describeDraft(values) }, draftValues);
+    return true;
+  }
+
   async function saveCurrentDraft(): Promise<boolean> {
     if (isDiscarded) return true;
     const values = getValues();
-    const isNeeded = hasChanges();
-    const draft = { ...key, ...rules.describeDraft(values) };
-    // The draft of a stored record holds only its changes, so other fields stay current.
-    const draftValues = written.isStored ? pick(values, listChangedFields(values)) : values;
+    const precedingWrite = pendingWrite?.result;
     try {
-      await database.write(
-        (transaction) =>
-          isNeeded ? saveDraft(transaction, draft, draftValues) : deleteDraft(transaction, key),
+      const hasDraft = await database.write(
+        async (transaction) => {
+          // precedingWrite has left the queue, and its outcome decides what is still unwritten.
+          await precedingWrite;
+          return replaceDraft(transaction, values);
+        },
         { isSilent: true },
       );
-      hasRecordWriteFailed &&= isNeeded;
+      hasRecordWriteFailed &&= hasDraft;
       if (!hasRecordWriteFailed) onErrorChange(null);
       return true;
     } catch (error) {
@@ -155,6 +177,9 @@ export function createFormAutosave<Values extends object, Parsed>(
     hasChanges,
     markEdited: () => {
       isMarkedEdited = true;
+    },
+    unmarkEdited: () => {
+      isMarkedEdited = false;
     },
     saveDraft: saveCurrentDraft,
     writeRecord,

@@ -3,12 +3,13 @@ import Toast from 'react-native-toast-message';
 
 export type ToastContent = {
   message: string;
-  tone?: 'success' | 'danger';
+  tone?: 'success' | 'warning' | 'danger';
   action?: { label: string; onPress(): void };
 };
 
 export function showToast(content: ToastContent): void {
   const needsAttention = content.action !== undefined || content.tone === 'danger';
   Toast.show({ type: 'message', props: content, visibilityTime: needsAttention ? 7000 : 2500 });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  // Banner announces the danger tone itself.
+  if (content.tone !== 'danger') AccessibilityInfo.announceForAccessibility(content.message);
 }

@@ -30,15 +30,15 @@ export function FormScreen<Values extends FieldValues>(props: Props<Values>): Re
   }, "Couldn't save.");
 
   const discard = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard unfinished entry?',
-      message: 'What you typed here and did not finish will be lost.',
-      confirmLabel: 'Discard entry',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await form.discard();
-    navigation.goBack();
+    const isDiscarded = await form.discardIfConfirmed(() =>
+      requestConfirmation({
+        title: 'Discard unfinished entry?',
+        message: 'What you did not finish here will be lost, along with any photos of a new entry.',
+        confirmLabel: 'Discard entry',
+        isDestructive: true,
+      }),
+    );
+    if (isDiscarded) navigation.goBack();
   }, "Couldn't discard the entry.");
 
   usePreventRemove(saveError !== null, ({ data }) => {

@@ -3,7 +3,7 @@ import { type FieldPathByValue, type FieldValues, useController } from 'react-ho
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
-export type FormTextFieldProps<Values extends FieldValues> = Omit<
+type FormTextFieldProps<Values extends FieldValues> = Omit<
   TextFieldProps,
   'value' | 'error' | 'onChangeText' | 'ref'
 > & {
