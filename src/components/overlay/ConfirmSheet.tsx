@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -23,6 +24,9 @@ export function ConfirmSheet(props: Props): ReactNode {
   const { title, message, details, requiredText, onClose } = props;
   const [typedText, setTypedText] = useState('');
   const [error, setError] = useState<string>();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // A small phone has room above the keyboard for the field and one button.
+  const hasCancelButton = !(requiredText && isKeyboardVisible);
 
   function confirmAction(): void {
     if (!requiredText || typedText.trim().toUpperCase() === requiredText.toUpperCase()) {
@@ -38,31 +42,34 @@ export function ConfirmSheet(props: Props): ReactNode {
       onClose={() => onClose(null)}
       footer={
         <>
+          {requiredText && (
+            <TextField
+              label={`Type ${requiredText} to confirm`}
+              autoCapitalize="characters"
+              returnKeyType="done"
+              value={typedText}
+              error={error}
+              onChangeText={setTypedText}
+              onSubmitEditing={confirmAction}
+            />
+          )}
           <Button
             label={props.confirmLabel}
             variant={props.isDestructive ? 'danger' : 'primary'}
             onPress={confirmAction}
           />
-          <Button
-            label={props.cancelLabel ?? 'Cancel'}
-            variant="secondary"
-            onPress={() => onClose(false)}
-          />
+          {hasCancelButton && (
+            <Button
+              label={props.cancelLabel ?? 'Cancel'}
+              variant="secondary"
+              onPress={() => onClose(false)}
+            />
+          )}
         </>
       }
     >
       <AppText color="muted">{message}</AppText>
       {details}
-      {requiredText && (
-        <TextField
-          label={`Type ${requiredText} to confirm`}
-          autoCapitalize="characters"
-          value={typedText}
-          error={error}
-          onChangeText={setTypedText}
-          onSubmitEditing={confirmAction}
-        />
-      )}
     </Sheet>
   );
 }

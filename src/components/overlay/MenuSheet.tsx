@@ -33,7 +33,7 @@ export function MenuSheet({ title, message, items, onClose }: Props): ReactNode 
             icon={item.icon}
             tone={item.tone}
             aria-label={item.isSelected ? `${item.label}, selected` : item.label}
-            trailing={item.isSelected && <Icon name="checkmark" />}
+            endIcon={item.isSelected && <Icon name="checkmark" />}
             hasChevron={false}
             onPress={() => onClose(item)}
           />

@@ -1,9 +1,11 @@
 import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardToolbar } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
+import { useColors } from '@/theme/theme-context';
 
 /** Shows what render returns above the app, and resolves with the argument of close. */
-export type PresentOverlay = <Result>(
+type PresentOverlay = <Result>(
   render: (close: (result: Result | null) => void) => ReactNode,
 ) => Promise<Result | null>;
 
@@ -24,6 +26,7 @@ export function usePresentOverlay(): PresentOverlay {
  */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const backgroundColor = useColors().background;
   const lastIdRef = useRef(0);
   const topOverlay = overlays.at(-1);
 
@@ -56,7 +59,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <OverlayContext value={presentOverlay}>
-      <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.app}>
+      <View
+        collapsable={false}
+        aria-hidden={topOverlay !== undefined}
+        style={[styles.fill, { backgroundColor }]}
+      >
         {children}
       </View>
       {overlays.map((overlay) => (
@@ -66,7 +73,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           onAccessibilityEscape={overlay.dismiss}
           style={StyleSheet.absoluteFill}
         >
-          {overlay.content}
+          {/* Keeps Previous and Next from moving to a field of the screen underneath. */}
+          <KeyboardToolbar.Group style={styles.fill}>{overlay.content}</KeyboardToolbar.Group>
         </View>
       ))}
     </OverlayContext>
@@ -74,5 +82,5 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from './Sheet';
 
-export type PickerOption = { id: string; title: string; detail: string | null };
+type PickerOption = { id: string; title: string; detail: string | null };
 
 type Props<Option> = {
   title: string;
@@ -61,7 +61,7 @@ export function PickerSheet<Option extends PickerOption>(props: Props<Option>): 
                 accessibilityHint={option.detail ?? undefined}
                 title={option.title}
                 subtitle={option.detail}
-                trailing={
+                endIcon={
                   isSelected ? (
                     <Icon name="checkmark-circle" size={24} />
                   ) : (

@@ -8,6 +8,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { useAnnouncement } from '../ui/use-announcement';
 
 type Props = {
   title: string;
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, isTall, footer, children }: Props): Reac
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { hasTwoColumns: isCentered } = useWindowLayout();
+  useAnnouncement(title);
   return (
     <KeyboardAvoidingView
       behavior="padding"

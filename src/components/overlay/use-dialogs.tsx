@@ -4,7 +4,7 @@ import { DateSheet } from './DateSheet';
 import { type Menu, type MenuItem, MenuSheet } from './MenuSheet';
 import { usePresentOverlay } from './OverlayProvider';
 
-export type Dialogs = {
+type Dialogs = {
   /** Resolves true on confirm, false on the cancel button and null on dismissal. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean | null>;
   showMenu(menu: Menu): void;

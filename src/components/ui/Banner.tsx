@@ -44,6 +44,8 @@ export function Banner({ message, title, tone = 'accent', action }: Props): Reac
       {action && (
         <Touchable
           aria-label={action.accessibilityLabel ?? action.label}
+          // A toast's swipe handler would otherwise take over a press that moves by 2 pt.
+          cancelable={false}
           onPress={action.onPress}
           style={styles.action}
         >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { type Tone, TONE_BACKGROUNDS } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
@@ -43,8 +44,9 @@ export function Chip({
 
 /** A wrapping row of pressable chips, with an optional leading label such as "Recent". */
 export function ChipRow({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+  const { isStacked } = useWindowLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.spacedRow]}>
       {label && (
         <AppText variant="caption" color="muted">
           {label}
@@ -74,4 +76,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginVertical: -6,
   },
+  // With large text a chip fills its 44 pt target, which then leaves no space around it.
+  spacedRow: { rowGap: 6, marginVertical: 0 },
 });

@@ -20,6 +20,8 @@ type Props = AccessibilityProps & {
   value?: string;
   /** A chip or other content at the end of the row. It must not be a control if onPress is set. */
   trailing?: ReactNode;
+  /** Replaces the chevron, such as a check mark. Unlike trailing, it never stacks. */
+  endIcon?: ReactNode;
   onPress?(): void;
   hasChevron?: boolean;
 };
@@ -27,7 +29,7 @@ type Props = AccessibilityProps & {
 /** A pressable row is named by its text, unless aria-label is given. */
 export function ListRow(props: Props): ReactNode {
   const { title, subtitle, icon, tone, leading, value, trailing, onPress, ...otherProps } = props;
-  const { hasChevron = onPress !== undefined, ...accessibilityProps } = otherProps;
+  const { endIcon, hasChevron = onPress !== undefined, ...accessibilityProps } = otherProps;
   const { isStacked } = useWindowLayout();
 
   const content = (
@@ -49,7 +51,7 @@ export function ListRow(props: Props): ReactNode {
         )}
         {trailing}
       </View>
-      {hasChevron && <Icon name="chevron-forward" color="muted" size={18} />}
+      {endIcon || (hasChevron && <Icon name="chevron-forward" color="muted" size={18} />)}
     </>
   );
 

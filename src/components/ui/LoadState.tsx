@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '@/domain/rule-error';
 import { spacing } from '@/theme/metrics';
@@ -6,18 +6,28 @@ import { useColors } from '@/theme/theme-context';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export type LoadStatus = { isError: boolean; error?: unknown; refetch(): unknown };
+type LoadStatus = { isError: boolean; error?: unknown; refetch(): unknown };
+
+/** Most reads take a few milliseconds, and a spinner for those would only flicker. */
+const SPINNER_DELAY_MS = 300;
+
+function DelayedSpinner(): ReactNode {
+  const colors = useColors();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={[styles.loading, !isVisible && styles.hidden]}>
+      <ActivityIndicator aria-label="Loading" color={colors.muted} />
+    </View>
+  );
+}
 
 /** Stands in for content whose query has no data: a spinner, or the failure with a retry. */
 export function LoadState({ query }: { query?: LoadStatus }): ReactNode {
-  const colors = useColors();
-  if (!query?.isError) {
-    return (
-      <View style={styles.loading}>
-        <ActivityIndicator aria-label="Loading" color={colors.muted} />
-      </View>
-    );
-  }
+  if (!query?.isError) return <DelayedSpinner />;
   return (
     <EmptyState
       icon="alert-circle-outline"
@@ -32,4 +42,5 @@ export function LoadState({ query }: { query?: LoadStatus }): ReactNode {
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  hidden: { opacity: 0 },
 });

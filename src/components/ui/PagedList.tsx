@@ -5,7 +5,7 @@ import type { PagedQuery } from '@/hooks/use-paged-query';
 import { spacing } from '@/theme/metrics';
 import { LoadState } from './LoadState';
 
-export type RowPosition = { index: number; isFirst: boolean; isLast: boolean };
+type RowPosition = { index: number; isFirst: boolean; isLast: boolean };
 
 type Props<Item> = {
   query: PagedQuery<Item>;

@@ -55,6 +55,7 @@ export function Screen(props: ScreenProps): ReactNode {
         ) : (
           <KeyboardAwareScrollView
             bottomOffset={KEYBOARD_CLEARANCE}
+            extraKeyboardSpace={sizes.keyboardToolbar}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, { paddingBottom: bottomInset }]}
           >

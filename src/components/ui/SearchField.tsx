@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useWindowLayout } from '@/hooks/use-window-layout';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
 import { typography } from '@/theme/typography';
@@ -11,13 +12,15 @@ type Props = { placeholder: string; value: string; onChange(text: string): void 
 
 export function SearchField({ placeholder, value, onChange }: Props): ReactNode {
   const colors = useColors();
+  const { isStacked } = useWindowLayout();
   return (
     <View style={[useInputBoxStyle(false), styles.box, { backgroundColor: colors.card }]}>
       <Icon name="search" color="muted" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        // A placeholder does not wrap, so large text would cut it off.
+        placeholder={isStacked ? 'Search' : placeholder}
         placeholderTextColor={colors.muted}
         keyboardAppearance={useColorSchemeName()}
         autoCorrect={false}

@@ -22,10 +22,10 @@ export function SelectField(props: Props): ReactNode {
       <Touchable
         aria-label={`${fieldProps.label}: ${value ?? placeholder}`}
         onPress={onPress}
-        style={boxStyle}
+        style={[boxStyle, styles.box]}
       >
         <AppText
-          variant="control"
+          variant="bodyStrong"
           color={value ? 'text' : 'muted'}
           style={[styles.value, !value && styles.placeholder]}
         >
@@ -38,6 +38,7 @@ export function SelectField(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.sm },
+  box: { gap: 2, paddingRight: spacing.sm },
+  value: { flex: 1, fontWeight: '600', paddingVertical: spacing.sm },
   placeholder: { fontWeight: '400' },
 });

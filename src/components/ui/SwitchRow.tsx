@@ -23,9 +23,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: Props): ReactNode {
       aria-label={rowProps.title}
       aria-checked={value}
       accessibilityHint={rowProps.subtitle}
-      hasChevron={false}
       onPress={() => onChange(!value)}
-      trailing={
+      endIcon={
         <View style={[styles.track, value && styles.onTrack, { backgroundColor: trackColor }]}>
           <View style={[styles.thumb, { backgroundColor: colors.onPrimary }]} />
         </View>

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
@@ -75,6 +75,8 @@ export function TextField(props: TextFieldProps): ReactNode {
 
 // Number pads on iOS have no return key; the keyboard toolbar moves between those fields.
 const NEXT_FIELD_PROPS: TextInputProps = {
+  // On iOS a returnKeyType adds a second toolbar to a number pad.
+  returnKeyType: Platform.OS === 'android' ? 'next' : undefined,
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastContent } from '@/providers/toast';
@@ -10,8 +12,16 @@ import { Banner } from './Banner';
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_CLEARANCE = 88;
 
+/** The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize. */
+function useBottomMargin(): number {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return Math.max(bottom + BOTTOM_CLEARANCE, keyboardHeight + sizes.keyboardToolbar + spacing.sm);
+}
+
 function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
   const colors = useColors();
+  const marginBottom = useBottomMargin();
   const bannerAction = action && {
     label: action.label,
     onPress: () => {
@@ -20,9 +30,13 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent): Reac
     },
   };
   return (
-    <View style={[styles.toast, { boxShadow: `0 4px 16px ${colors.shadow}` }]}>
+    <Animated.View
+      testID="toast"
+      entering={FadeInDown.duration(200)}
+      style={[styles.toast, { marginBottom, boxShadow: `0 4px 16px ${colors.shadow}` }]}
+    >
       <Banner message={message} tone={tone} action={bannerAction} />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -31,14 +45,17 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <ToastMessage {...props} /> : null,
 };
 
+/** The library's own animation ignores the reduced motion setting, which Reanimated follows. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost(): ReactNode {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottomOffset}
-      keyboardOffset={sizes.keyboardToolbar + spacing.sm}
+      bottomOffset={0}
+      avoidKeyboard={false}
+      animationConfig={NO_ANIMATION}
     />
   );
 }

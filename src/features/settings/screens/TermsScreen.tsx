@@ -55,8 +55,7 @@ export function TermsScreen(): ReactNode {
             key={url}
             role="link"
             title={title}
-            trailing={<Icon name="open-outline" size={18} />}
-            hasChevron={false}
+            endIcon={<Icon name="open-outline" size={18} />}
             onPress={() => openUrl(url)}
           />
         ))}
