@@ -40,7 +40,7 @@ export async function checkFreeSpace(files: FileStorage, byteCount: number): Pro
 
 type PhotoSource = { files: FileStorage; database: Database; photoDirectory: StoragePath };
 
-export type PhotoTotals = { photoCount: number; missingPhotoCount: number; byteCount: number };
+type PhotoTotals = { photoCount: number; missingPhotoCount: number; byteCount: number };
 
 /** paths lists the files that exist. */
 type PhotoBatch = PhotoTotals & { paths: StoragePath[] };

@@ -52,3 +52,18 @@ it("logs an uncaught error and then calls React Native's handler", async () => {
   screen.unmount();
   ErrorUtils.setGlobalHandler(originalHandler);
 });
+
+it('opens the Trips tab at the launch after a fatal error', async () => {
+  const originalHandler = ErrorUtils.getGlobalHandler();
+  const fatalHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(fatalHandler);
+  const { restart } = await renderCrashLog();
+  ErrorUtils.getGlobalHandler()(new TypeError('Failure'), true);
+  await waitFor(() => expect(fatalHandler).toHaveBeenCalled());
+
+  await restart();
+
+  expect(await screen.findByText('No trip sheets yet')).toBeOnTheScreen();
+  screen.unmount();
+  ErrorUtils.setGlobalHandler(originalHandler);
+});

@@ -3,7 +3,7 @@ import type { AppContext } from '@/operations/app-context';
 import { closeAppContext, openAppContext } from '@/operations/open-app-context';
 import type { Services } from '@/services/services';
 
-export type Startup =
+type Startup =
   | { status: 'loading' }
   | { status: 'ready'; context: AppContext; launchId: string }
   | { status: 'failed'; error: unknown };
