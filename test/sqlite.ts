@@ -13,7 +13,7 @@ function createTemporaryPath() {
 
 /** Real SQLite in memory. A database keeps its contents after closeAsync, as a file does. */
 export class TestSqlite implements SqliteService {
-  private readonly databases = new Map<string, Database>();
+  protected readonly databases = new Map<string, Database>();
   private generation = 0;
 
   constructor(private readonly files = new FakeFileStorage()) {}
