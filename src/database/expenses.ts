@@ -1,12 +1,15 @@
-import type { Expense, ExpenseInput } from '@/domain/expense';
+import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
+import type { Expense, ExpenseInput, PaymentType } from '@/domain/expense';
 import { normalizeSearchText } from '@/domain/text';
+import type { Trip } from '@/domain/trip';
 import type { SqlValue } from '@/services/sqlite';
 import type { Reader, SqlRow, Transaction } from './database';
 import { findExpenseType, findPaymentType } from './expense-types';
 import { getPhotosByOwner } from './photos';
 
 /** Selects expenses with their receipts. clauses is the SQL after FROM expenses. */
-export async function selectExpenses(
+async function selectExpenses(
   reader: Reader,
   clauses: string,
   parameters: object,
@@ -37,17 +40,27 @@ export function listTripExpenses(reader: Reader, tripId: string): Promise<Expens
   return selectExpenses(reader, 'WHERE trip_id = :tripId ORDER BY date, sequence', { tripId });
 }
 
+/** Returns the payment type as saveExpense stores it: the copy in stored, if it is of that type. */
+export async function findEffectivePaymentType(
+  reader: Reader,
+  stored: Expense | null,
+  paymentTypeId: string | null,
+): Promise<Pick<PaymentType, 'name' | 'isReimbursed'> | null> {
+  return stored?.paymentTypeId === paymentTypeId
+    ? { name: stored.paymentTypeName, isReimbursed: stored.isReimbursed }
+    : findPaymentType(reader, paymentTypeId);
+}
+
 /** Copies the type fields only when typeId or paymentTypeId changes, so Library edits stay out. */
 export async function saveExpense(transaction: Transaction, input: ExpenseInput): Promise<void> {
   const stored = await findExpense(transaction, input.id);
+  // Any UPDATE raises the trip's revision, which a Sent trip shows as "Changed since sent".
+  if (stored && isMatch(stored, input)) return;
   const type =
     stored?.typeId === input.typeId
       ? { name: stored.typeName, category: stored.category, quantityUnit: stored.quantityUnit }
       : await findExpenseType(transaction, input.typeId);
-  const paymentType =
-    stored?.paymentTypeId === input.paymentTypeId
-      ? { name: stored.paymentTypeName, isReimbursed: stored.isReimbursed }
-      : await findPaymentType(transaction, input.paymentTypeId);
+  const paymentType = await findEffectivePaymentType(transaction, stored, input.paymentTypeId);
   if (!type || !paymentType) {
     throw new Error(`typeId ${input.typeId} or paymentTypeId ${input.paymentTypeId} is unknown`);
   }
@@ -92,36 +105,63 @@ export async function moveExpense(
 }
 
 type RawRow = Record<string, SqlValue>;
+type TripRevisions = Pick<Trip, 'id' | 'revision' | 'sentRevision'>;
 
-/** The rows that deleteExpense removed, by table, as SELECT * returned them. */
-export type DeletedExpense = Record<'expenses' | 'form_drafts' | 'photos', RawRow[]>;
+export type DeletedExpense = {
+  /** The deleted rows, as SELECT * returned them. */
+  rowsByTable: Record<'expenses' | 'form_drafts' | 'photos', RawRow[]>;
+  /** The trip after the deletion, if its sent report was current before it. */
+  sentTrip: TripRevisions | null;
+};
+
+function findTripRevisions(reader: Reader, id: string | null): Promise<TripRevisions | null> {
+  return reader.getFirst(
+    'SELECT id, revision, sent_revision AS sentRevision FROM trips WHERE id = :id',
+    { id },
+  );
+}
 
 /** Deletes the expense, its form draft and its photo rows, whichever of them exist. */
 export async function deleteExpense(transaction: Transaction, id: string): Promise<DeletedExpense> {
   function deleteRows(clauses: string): Promise<RawRow[]> {
     return transaction.getAll(`DELETE FROM ${clauses} RETURNING *`, { id });
   }
+  const tripId = (await findExpense(transaction, id))?.tripId ?? null;
+  const trip = await findTripRevisions(transaction, tripId);
+  const isReportCurrent = trip !== null && trip.revision === trip.sentRevision;
   // The expense goes last, since its trigger would delete the other rows unseen.
-  return {
+  const rowsByTable = {
     photos: await deleteRows('photos WHERE owner_id = :id'),
     form_drafts: await deleteRows("form_drafts WHERE kind = 'expense' AND record_id = :id"),
     expenses: await deleteRows('expenses WHERE id = :id'),
   };
+  const sentTrip = isReportCurrent ? await findTripRevisions(transaction, tripId) : null;
+  return { rowsByTable, sentTrip };
 }
 
-/** Inserts the rows again unchanged, so the expense keeps its position and its copied names. */
+function insertRawRow(transaction: Transaction, table: string, row: RawRow): Promise<void> {
+  const columns = Object.keys(row);
+  const placeholders = columns.map((column) => `:${column}`);
+  return transaction.run(
+    `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
+    row,
+  );
+}
+
+/**
+ * Inserts the rows again unchanged, so the expense keeps its position and its copied names.
+ * The sent report is current again, unless the trip was changed or sent after the deletion.
+ */
 export async function restoreExpense(
   transaction: Transaction,
-  deleted: DeletedExpense,
+  { rowsByTable, sentTrip }: DeletedExpense,
 ): Promise<void> {
-  for (const [table, rows] of Object.entries(deleted)) {
-    for (const row of rows) {
-      const columns = Object.keys(row);
-      const placeholders = columns.map((column) => `:${column}`);
-      await transaction.run(
-        `INSERT INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
-        row,
-      );
-    }
+  const isReportCurrent =
+    sentTrip !== null && isEqual(await findTripRevisions(transaction, sentTrip.id), sentTrip);
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    for (const row of rows) await insertRawRow(transaction, table, row);
+  }
+  if (isReportCurrent) {
+    await transaction.run('UPDATE trips SET sent_revision = revision WHERE id = :id', sentTrip);
   }
 }

@@ -5,8 +5,8 @@ import { retainPhotoFiles } from './photo-cleanup';
 /** Well above the time for which a toast offers Undo or Retry. */
 const UNDO_RETENTION_MS = 60_000;
 
-function retainReceipt(context: AppContext, { photos }: DeletedExpense): void {
-  for (const photo of photos) retainPhotoFiles(context, String(photo.id), UNDO_RETENTION_MS);
+function retainReceipt(context: AppContext, { rowsByTable }: DeletedExpense): void {
+  for (const { id } of rowsByTable.photos) retainPhotoFiles(context, String(id), UNDO_RETENTION_MS);
 }
 
 /** Deletes an expense or an unfinished one. Its receipt files stay while Undo is possible. */
