@@ -63,7 +63,35 @@ it('keeps an amount that was typed first as the rate of one day', async () => {
 
 it('stops billing the client when a rate type changes to a plain one', async () => {
   const changes = await pickType('fuel', { quantityUnit: 'day', paymentTypeId: 'bill-to-client' });
-  expect(changes.paymentTypeId).toBe('company-card');
+  expect(changes.paymentTypeId).toBe('cash');
+});
+
+describe('after Mileage was picked by mistake on a stored expense', () => {
+  async function correctType(typeId: string) {
+    const database = await openDatabaseWithRates();
+    await database.write(async (transaction) => {
+      await insertExpenseFixture(transaction, { id: 'stored', paymentTypeId: 'fuel-card' });
+      await insertExpenseFixture(transaction, { paymentTypeId: 'cash' });
+    });
+    const mileage = {
+      quantityUnit: 'mile',
+      paymentTypeId: 'bill-to-client',
+      currency: 'EUR',
+    } as const;
+    const state = { ...createFormState(mileage), expenseId: 'stored' };
+    return database.read((reader) => getTypeChanges(reader, state, typeId));
+  }
+
+  it('restores the payment type and currency with the stored type', async () => {
+    expect(await correctType('fuel')).toMatchObject({
+      paymentTypeId: 'fuel-card',
+      currency: 'USD',
+    });
+  });
+
+  it('restores the payment type and currency with another plain type', async () => {
+    expect(await correctType('oil')).toMatchObject({ paymentTypeId: 'fuel-card', currency: 'USD' });
+  });
 });
 
 it('fills a blank rate when the trip is picked', async () => {
@@ -80,6 +108,23 @@ describe('getExpenseDefaults', () => {
 
     const defaults = await database.read((reader) => getExpenseDefaults(reader, 'past'));
     expect(defaults).toMatchObject({ currency: 'CHF', paymentTypeId: 'cash' });
+  });
+
+  it("takes the last payment type of any trip for a trip's first expense", async () => {
+    const database = await openDatabaseWithRates();
+
+    const defaults = await database.read((reader) => getExpenseDefaults(reader, 'other'));
+    expect(defaults).toMatchObject({ currency: 'USD', paymentTypeId: 'cash' });
+  });
+
+  it("prefers the trip's own payment type to a later one of another trip", async () => {
+    const database = await openDatabaseWithRates();
+    await database.write((transaction) =>
+      insertExpenseFixture(transaction, { tripId: 'other', paymentTypeId: 'fuel-card' }),
+    );
+
+    const defaults = await database.read((reader) => getExpenseDefaults(reader, 'past'));
+    expect(defaults.paymentTypeId).toBe('cash');
   });
 
   it('skips an archived payment type', async () => {

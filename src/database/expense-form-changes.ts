@@ -1,10 +1,18 @@
-import { type ExpenseFormValues, formatRateInput } from '@/domain/expense-form';
+import pick from 'lodash/pick';
+import {
+  type ExpenseFormValues,
+  formatRateInput,
+  getExpenseFormValues,
+} from '@/domain/expense-form';
 import type { Reader } from './database';
 import { getExpenseDefaults, getRateDefaults, type LastRate } from './expense-history';
 import { findExpenseType } from './expense-types';
 import { findExpense } from './expenses';
 
 type Changes = Partial<ExpenseFormValues>;
+
+/** The fields that picking a rate type overwrites. */
+const BILLING_FIELDS = ['currency', 'paymentTypeId', 'paymentTypeName'] as const;
 
 /** The form of expenseId before the change. */
 export type ExpenseFormState = {
@@ -28,13 +36,17 @@ export async function getTypeChanges(
   if (!type) throw new Error(`Expense type ${typeId} does not exist`);
   const { name: typeName, category, quantityUnit } = type;
   const changes = { typeId, typeName, category, quantityUnit };
-  if (stored?.typeId === typeId) return changes;
 
   if (quantityUnit === null) {
     if (values.quantityUnit === null) return changes;
     // The billing of the previous rate type does not carry over.
+    if (stored?.quantityUnit === null) return { ...changes, ...pick(stored, BILLING_FIELDS) };
     const { paymentTypeId, paymentTypeName } = await getExpenseDefaults(reader, values.tripId);
     return { ...changes, paymentTypeId, paymentTypeName };
+  }
+  if (stored?.typeId === typeId) {
+    const storedValues = getExpenseFormValues(stored, decimalSeparator);
+    return { ...changes, ...pick(storedValues, [...BILLING_FIELDS, 'quantity', 'rate']) };
   }
   const { lastRate, payment } = await getRateDefaults(reader, typeId, values.tripId);
   return {

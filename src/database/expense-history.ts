@@ -41,22 +41,28 @@ async function choosePaymentType(
 }
 
 /**
- * Returns the currency and payment type of the trip's last expense. Quantity × rate expenses are
- * skipped, or fuel that follows a day rate would be billed to the client.
+ * Returns the currency and payment type of the trip's last expense, or else the default currency
+ * and the payment type of the last expense on any trip. Quantity × rate expenses are skipped, or
+ * fuel that follows a day rate would be billed to the client.
  */
 export async function getExpenseDefaults(
   reader: Reader,
   tripId: string | null,
 ): Promise<PaymentValues & { currency: string }> {
-  const last = await reader.getFirst<{ currency: string; paymentTypeId: string }>(
+  const lastOfTrip = await reader.getFirst<{ currency: string; paymentTypeId: string }>(
     `SELECT currency, payment_type_id AS paymentTypeId FROM expenses
      WHERE sequence = (SELECT max(sequence) FROM expenses
        WHERE trip_id IS :tripId AND quantity_hundredths IS NULL)`,
     { tripId },
   );
+  const lastOfAll = await reader.getFirst<{ paymentTypeId: string }>(
+    `SELECT payment_type_id AS paymentTypeId FROM expenses
+     WHERE quantity_hundredths IS NULL ORDER BY sequence DESC LIMIT 1`,
+  );
+  const paymentTypeIds = [lastOfTrip?.paymentTypeId, lastOfAll?.paymentTypeId, 'company-card'];
   return {
-    currency: last?.currency ?? (await getSettings(reader)).defaultCurrency,
-    ...(await choosePaymentType(reader, [last?.paymentTypeId, 'company-card'])),
+    currency: lastOfTrip?.currency ?? (await getSettings(reader)).defaultCurrency,
+    ...(await choosePaymentType(reader, paymentTypeIds)),
   };
 }
 

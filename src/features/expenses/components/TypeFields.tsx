@@ -12,15 +12,19 @@ import { useAction } from '@/hooks/use-action';
 import { useDatabase } from '@/providers/app-context';
 import type { ExpenseFormProps } from '../expense-form-props';
 import { useFormChange } from '../hooks/use-form-change';
+import { useReimbursementHint } from '../hooks/use-reimbursement-hint';
 
 const CATEGORY_OPTIONS = createOptions<ExpenseCategory>(['Aircraft', 'Pilot']);
 
-function PaymentTypeField({ form }: ExpenseFormProps): ReactNode {
+type Props = ExpenseFormProps & { expenseId: string };
+
+function PaymentTypeField({ form, expenseId }: Props): ReactNode {
   const database = useDatabase();
   const openPicker = useLibraryPicker();
   const { requestConfirmation } = useDialogs();
   const { field, fieldState } = useController({ control: form.control, name: 'paymentTypeId' });
   const paymentTypeName = useWatch({ control: form.control, name: 'paymentTypeName' });
+  const hint = useReimbursementHint(expenseId, field.value);
 
   // The expense copies isReimbursed when it is written, so a new type is asked about first.
   const selectPaymentType = useAction(async (id: string, isNew: boolean) => {
@@ -62,6 +66,7 @@ function PaymentTypeField({ form }: ExpenseFormProps): ReactNode {
     <SelectField
       label="Paid with"
       value={paymentTypeName}
+      hint={hint}
       error={fieldState.error?.message}
       onPress={pickPaymentType}
     />
@@ -69,10 +74,7 @@ function PaymentTypeField({ form }: ExpenseFormProps): ReactNode {
 }
 
 /** Category, type and payment type. Both pickers can add an entry. */
-export function TypeFields({
-  form,
-  expenseId,
-}: ExpenseFormProps & { expenseId: string }): ReactNode {
+export function TypeFields({ form, expenseId }: Props): ReactNode {
   const openPicker = useLibraryPicker();
   const selectType = useFormChange(form, expenseId, getTypeChanges);
   const { field, fieldState } = useController({ control: form.control, name: 'typeId' });
@@ -112,7 +114,7 @@ export function TypeFields({
           error={fieldState.error?.message}
           onPress={() => pickType(category)}
         />
-        <PaymentTypeField form={form} />
+        <PaymentTypeField form={form} expenseId={expenseId} />
       </FieldRow>
     </>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { savePaymentType } from '@/database/expense-types';
 import { findExpense } from '@/database/expenses';
 import { listDraftsByKind } from '@/database/form-drafts';
 import { findTrip } from '@/database/trips';
@@ -46,6 +47,32 @@ it("stores a new expense with the trip's last currency and payment type", async 
     category: 'Pilot',
     date: '2027-01-10',
   });
+});
+
+it('says that a cash expense is owed to the pilot', async () => {
+  await renderEditor('new');
+
+  expect(await screen.findByText('Owed to you')).toBeVisible();
+});
+
+it('says that a company card expense is paid by the operator', async () => {
+  await renderEditor('new');
+  await pressButton('Paid with: Cash');
+  await pressRadio('Company card');
+
+  expect(await screen.findByText('Paid by the operator')).toBeVisible();
+});
+
+it('says that a stored expense is owed after its payment type changed in Library', async () => {
+  await renderApp({
+    seed: async (transaction) => {
+      await insertExpenseFixture(transaction, { id: 'stored', paymentTypeId: 'cash' });
+      await savePaymentType(transaction, { id: 'cash', name: 'Cash', isReimbursed: false });
+    },
+    getRoutes: () => [{ name: 'ExpenseEditor', params: { expenseId: 'stored', tripId: null } }],
+  });
+
+  expect(await screen.findByText('Owed to you')).toBeVisible();
 });
 
 it('stores nothing when left untouched', async () => {
