@@ -1,5 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { CURRENCIES, type Currency, getCurrencySymbol } from './money';
 import { normalizeSearchText } from './text';
 
@@ -45,7 +46,9 @@ export function removeCurrencySymbols(text: string, currency: string): string {
     getCurrencySymbol(currency) ?? currency,
     ...Object.keys(LOCAL_SYMBOLS).filter((symbol) => LOCAL_SYMBOLS[symbol]?.includes(currency)),
   ];
-  const affix = `(?:\\s*(?:${symbols.map(escapeRegExp).join('|')})\\s*)+`;
+  // Longest first, or "kr" would match in "kr.50" and leave ".50".
+  const alternatives = sortBy(uniq(symbols), (symbol) => -symbol.length).map(escapeRegExp);
+  const affix = `(?:${alternatives.join('|')}|\\s)+`;
   return text.normalize('NFKC').replace(new RegExp(`^${affix}|${affix}$`, 'gi'), '');
 }
 

@@ -36,6 +36,8 @@ describe('amount', () => {
     ['CA$12.50', 'CAD', 1250],
     ['chf 1’250.00', 'CHF', 125_000],
     ['99,50 kr.', 'DKK', 9950],
+    ['kr.50', 'DKK', 5000],
+    ['kr. 99,50', 'DKK', 9950],
     ['￥1,500', 'JPY', 1500],
   ])('parses %s in %s to %d minor units', (amount, currency, expected) => {
     expect(parseExpense({ amount, currency }).amountMinorUnits).toBe(expected);
