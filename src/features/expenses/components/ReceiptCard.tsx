@@ -50,6 +50,7 @@ export function ReceiptCard({ form, expenseId, isStored }: Props): ReactNode {
         owner={{ kind: 'expense', id: expenseId }}
         // The draft of a new expense is what holds a receipt that is taken before the amount.
         onBeforeCapture={async () => isStored || form.markEdited()}
+        onLeftEmpty={form.unmarkEdited}
         onPhotoStored={() => void askAboutPaper()}
       />
       {hasPhotos && (

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { listDraftsByKind } from '@/database/form-drafts';
 import { listPhotos } from '@/database/photos';
 import { getPhotoPath } from '@/operations/photo-paths';
 import { savePhoto } from '@/operations/save-photo';
@@ -46,6 +47,39 @@ it('lists a receipt that was taken before the amount as Unfinished', async () =>
   await pressButton('Expense, unfinished');
 
   expect(await screen.findByRole('button', { name: 'Receipt page 1' })).toBeVisible();
+});
+
+describe('on a blank new expense', () => {
+  function readDrafts(app: Awaited<ReturnType<typeof renderNewExpense>>) {
+    return app.read((reader) => listDraftsByKind(reader, 'expense'));
+  }
+
+  it('leaves no draft when the camera is cancelled', async () => {
+    const app = await renderNewExpense();
+    app.services.imagePicker.outcome = 'cancelled';
+    await pressButton('Capture receipt');
+
+    expect(await readDrafts(app)).toEqual([]);
+  });
+
+  it('leaves no draft when the photo is discarded on the crop screen', async () => {
+    const app = await renderNewExpense();
+    await pressButton('Capture receipt');
+    await pressButton('Discard photo');
+
+    expect(await readDrafts(app)).toEqual([]);
+  });
+
+  it('keeps the draft that holds a first page when the second capture is cancelled', async () => {
+    const app = await renderNewExpense();
+    await pressButton('Capture receipt');
+    await pressButton('Use photo');
+    await pressButton('Close');
+    app.services.imagePicker.outcome = 'cancelled';
+    await pressButton('Add page');
+
+    expect(await readDrafts(app)).toHaveLength(1);
+  });
 });
 
 it('keeps the photo when the app ends on the crop screen', async () => {

@@ -11,18 +11,24 @@ import {
 import { useAppContext } from '@/providers/app-context';
 import { CropOverlay, type CropResult } from '../components/CropOverlay';
 
+type Callbacks = { onAccepted?(): void; onDiscarded?(): Promise<void> };
+
 /**
  * Stores a capture, shows the crop screen and applies its result. Each step is its own action, so
  * that Retry repeats only the step that failed, with the same image.
  */
-export function useCaptureReview(onAccepted?: () => void): Action<[Capture]> {
+export function useCaptureReview({ onAccepted, onDiscarded }: Callbacks = {}): Action<[Capture]> {
   const context = useAppContext();
   const presentOverlay = usePresentOverlay();
 
   const finish = useAction(async (capture: StoredCapture, result: CropResult) => {
-    if (result === 'cancelled') return discardCapture(context, capture);
-    await acceptCapture(context, capture, result);
-    onAccepted?.();
+    if (result === 'cancelled') {
+      await discardCapture(context, capture);
+      await onDiscarded?.();
+    } else {
+      await acceptCapture(context, capture, result);
+      onAccepted?.();
+    }
   }, "Couldn't change the photo. It is saved as you took it.");
 
   const review = useAction(async (capture: Capture) => {

@@ -1,4 +1,5 @@
 import { useDialogs } from '@/components/overlay/use-dialogs';
+import { listPhotos } from '@/database/photos';
 import type { PhotoOwner } from '@/domain/photo';
 import { useAction } from '@/hooks/use-action';
 import { captureImage } from '@/operations/capture-photo';
@@ -13,6 +14,8 @@ export type PhotoCaptureOptions = {
   onBeforeCapture(): Promise<boolean>;
   /** Called once a new photo is stored and cropped. */
   onPhotoStored?(): void;
+  /** Called when a cancelled capture leaves owner without photos. Pass form.unmarkEdited. */
+  onLeftEmpty?(): void;
 };
 
 export type PhotoCapture = {
@@ -21,16 +24,23 @@ export type PhotoCapture = {
 };
 
 export function usePhotoCapture(options: PhotoCaptureOptions): PhotoCapture {
-  const { owner, onBeforeCapture, onPhotoStored } = options;
+  const { owner, onBeforeCapture, onPhotoStored, onLeftEmpty } = options;
   const context = useAppContext();
   const { showMenu } = useDialogs();
-  const review = useCaptureReview(onPhotoStored);
+
+  async function handleCancel(): Promise<void> {
+    const photos = await context.database.read((reader) => listPhotos(reader, owner.id));
+    if (photos.length === 0) onLeftEmpty?.();
+  }
+
+  const review = useCaptureReview({ onAccepted: onPhotoStored, onDiscarded: handleCancel });
   const openSettings = useAction(context.services.openSystemSettings, "Couldn't open Settings.");
 
   const openPicker = useAction(async (source: ImageSource, replacedPhotoId?: string) => {
     if (!(await onBeforeCapture())) return;
     const capture = await captureImage(context, { owner, replacedPhotoId }, source);
     if (capture) review.run(capture);
+    else await handleCancel();
   }, "Couldn't get the photo.");
 
   const openCamera = useAction(async (replacedPhotoId?: string) => {
