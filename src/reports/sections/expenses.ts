@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import { formatShortDate } from '@/domain/dates';
 import type { Expense } from '@/domain/expense';
 import { formatQuantityAndRate } from '@/domain/expense-rate';
@@ -104,7 +105,9 @@ function renderCurrencyTotals(sheet: TripSheet, currency: string): Html {
 
 export function renderExpenses(sheet: TripSheet): Html[] {
   if (sheet.expenses.length === 0) return [renderBlock(buildHtml`<h2>Expenses</h2><p>None.</p>`)];
-  const totalBlocks = sumByCurrency(sheet.expenses).map(({ currency }) =>
+  // A payment stays listed after the last expense in its currency is deleted or corrected.
+  const currencyTotals = uniqBy([...sumByCurrency(sheet.expenses), ...sheet.payments], 'currency');
+  const totalBlocks = currencyTotals.map(({ currency }) =>
     renderBlock([buildHtml`<h2>Totals in ${currency}</h2>`, renderCurrencyTotals(sheet, currency)]),
   );
   return [...renderExpenseTable(sheet), ...totalBlocks];

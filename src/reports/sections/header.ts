@@ -1,8 +1,8 @@
 import { formatDateRange } from '@/domain/dates';
 import { formatHours } from '@/domain/duration';
-import { calculateBlockHourTenths, calculateLegTotals } from '@/domain/leg';
+import { calculateBlockHourTenths, calculateLegTotals, type Leg } from '@/domain/leg';
 import { formatMoney, sumByCurrency } from '@/domain/money';
-import { calculateDueToPilot } from '@/domain/reimbursement';
+import { calculateDueToPilot, subtractPayments } from '@/domain/reimbursement';
 import { getTripDateRange, type TripSheet } from '@/domain/trip';
 import { type Html, buildHtml } from '../html';
 
@@ -21,11 +21,27 @@ function renderMetric(label: string, values: string[]): Html | null {
     ${values.map((value) => buildHtml`<b>${value}</b>`)}<span class="muted">${label}</span></div>`;
 }
 
+/** Names the leg count of a partial total, which could otherwise be less than the flight time. */
+function renderBlockTime(legs: Leg[]): Html | null {
+  const legCount = legs.filter((leg) => calculateBlockHourTenths(leg) !== null).length;
+  if (legCount === 0) return null;
+  const label = legCount < legs.length ? `Block, ${legCount} of ${legs.length} legs` : 'Block time';
+  return renderMetric(label, [formatHours(calculateLegTotals(legs).blockHourTenths)]);
+}
+
+/** After a payment it is the remainder, so that a report that is sent again is not paid twice. */
+function renderBalance({ expenses, payments }: TripSheet): Html | null {
+  const due = calculateDueToPilot(expenses);
+  if (payments.length === 0) return renderMetric('Due to pilot', due.map(formatMoney));
+  const owed = subtractPayments(due, payments);
+  return owed.length === 0
+    ? renderMetric('Due to pilot', ['Paid'])
+    : renderMetric('Still owed to pilot', owed.map(formatMoney));
+}
+
 export function renderHeader(sheet: TripSheet): Html {
   const { aircraft, legs, expenses } = sheet;
   const dateRange = getTripDateRange(legs);
-  const totals = calculateLegTotals(legs);
-  const hasBlockTime = legs.some((leg) => calculateBlockHourTenths(leg) !== null);
   return buildHtml`
     <header>
       <div>
@@ -42,9 +58,9 @@ export function renderHeader(sheet: TripSheet): Html {
       ${renderParty('PIC', sheet.picName)}${renderParty('SIC', sheet.sicName)}
     </div>
     <div class="summary">
-      ${renderMetric('Flight time', [formatHours(totals.flightHourTenths)])}
-      ${hasBlockTime && renderMetric('Block time', [formatHours(totals.blockHourTenths)])}
+      ${renderMetric('Flight time', [formatHours(calculateLegTotals(legs).flightHourTenths)])}
+      ${renderBlockTime(legs)}
       ${renderMetric('Expenses', sumByCurrency(expenses).map(formatMoney))}
-      ${renderMetric('Due to pilot', calculateDueToPilot(expenses).map(formatMoney))}
+      ${renderBalance(sheet)}
     </div>`;
 }

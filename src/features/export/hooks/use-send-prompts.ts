@@ -25,7 +25,7 @@ export function useSendPrompts(): SendPrompts {
       requestConfirmation({
         title: 'Large for a text',
         message:
-          `This is ${formatFileSize(byteCount)}. Carriers may drop a text above 1 MB ` +
+          `This is ${formatFileSize(byteCount)}. Carriers may drop a text above 1\u00a0MB ` +
           'without telling you. E-mail is safer.',
         confirmLabel: 'Send anyway',
       }),
