@@ -23,7 +23,7 @@ export function Card({ title, accessory, isTinted, style, children }: Props): Re
     <View style={[styles.card, surface, style]}>
       {title !== undefined && (
         <View style={[styles.header, Boolean(accessory) && styles.headerWithAccessory]}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" style={Boolean(accessory) && styles.title}>
             {title}
           </AppText>
           {accessory}
@@ -46,4 +46,6 @@ const styles = StyleSheet.create({
   },
   // The accessory's 44 pt target extends into the card's padding.
   headerWithAccessory: { minHeight: 44, marginVertical: -spacing.sm },
+  // Cancels that margin for a title whose accessory has wrapped under it.
+  title: { paddingVertical: spacing.sm },
 });

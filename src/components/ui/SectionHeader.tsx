@@ -6,17 +6,24 @@ import { AppText } from './AppText';
 
 type Props = {
   title: string;
-  /** A text button or a total. */
+  /** A total, which may wrap. */
+  value?: string;
+  /** A text button. */
   accessory?: ReactNode;
 };
 
-export function SectionHeader({ title, accessory }: Props): ReactNode {
+export function SectionHeader({ title, value, accessory }: Props): ReactNode {
   const { isStacked } = useWindowLayout();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="sectionLabel" color="muted">
         {title}
       </AppText>
+      {value ? (
+        <AppText variant="bodyStrong" isTabular>
+          {value}
+        </AppText>
+      ) : null}
       {accessory ? (
         <View style={[styles.accessory, !isStacked && styles.inlineAccessory]}>{accessory}</View>
       ) : null}
