@@ -132,11 +132,14 @@ describe('closeTrip', () => {
     await expect(closeUnconfirmed()).rejects.toThrow('Leg 2 has no On time.');
   });
 
-  it.each(['leg', 'beginValues'] as const)('rejects an unfinished %s form', async (kind) => {
-    await insertFormDraft(kind, 'draft');
+  it.each(['leg', 'beginValues', 'trip'] as const)(
+    'rejects an unfinished %s form',
+    async (kind) => {
+      await insertFormDraft(kind, 'draft');
 
-    await expect(closeUnconfirmed()).rejects.toThrow('Unfinished: KASE → KVNY');
-  });
+      await expect(closeUnconfirmed()).rejects.toThrow('Unfinished: KASE → KVNY');
+    },
+  );
 
   it('only warns of a missing PIC, airport, Out or In', async () => {
     await store.write((transaction) =>
@@ -202,8 +205,7 @@ describe('closeTrip', () => {
     await expect(closeUnconfirmed()).rejects.toThrow('is closed');
   });
 
-  it('removes the form drafts that a closed trip cannot finish', async () => {
-    await insertFormDraft('trip', tripId);
+  it('removes the draft of the ending values', async () => {
     await insertFormDraft('endValues', tripId);
     await closeUnconfirmed();
 

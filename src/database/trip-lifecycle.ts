@@ -75,8 +75,6 @@ export async function closeTrip(transaction: Transaction, request: CloseRequest)
     end: endCounters,
     correction: subtractCounters(endCounters, flownCounters),
   });
-  // A closed trip has no editor in which these drafts could be finished.
-  await deleteDraft(transaction, { kind: 'trip', recordId: tripId });
   await deleteDraft(transaction, { kind: 'endValues', recordId: tripId });
   await setAircraftCounters(transaction, sheet.aircraftId, endCounters, {
     kind: 'Close',
@@ -98,7 +96,7 @@ export async function closeTrip(transaction: Transaction, request: CloseRequest)
 }
 
 /** Returns the aircraft's most recently closed trip, which is the only one that can be reopened. */
-export function findLatestClosedTrip(
+function findLatestClosedTrip(
   reader: Reader,
   aircraftId: string,
 ): Promise<Pick<Trip, 'id' | 'tripNumber'> | null> {

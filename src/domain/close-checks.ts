@@ -1,8 +1,11 @@
-import type { FormDraft } from './form-draft';
+import type { FormDraft, FormKind } from './form-draft';
 import { areLegsOverlapping, type Leg } from './leg';
 import type { TripSheet } from './trip';
 
-/** The place where a finding is fixed. */
+/** These drafts can change the totals or the aircraft, and have no editor after the close. */
+const BLOCKING_DRAFT_KINDS: FormKind[] = ['trip', 'beginValues', 'leg'];
+
+/** The screen on which a finding is fixed. */
 export type CloseCheckTarget =
   | { kind: 'newLeg' }
   | { kind: 'tripHeader' }
@@ -58,8 +61,7 @@ export function listCloseChecks(sheet: TripSheet, drafts: FormDraft[]): CloseChe
   const checks: CloseCheck[] = drafts
     .filter((draft) => draft.kind !== 'endValues')
     .map((draft) => ({
-      // Unfinished legs and begin values would change the totals.
-      isBlocking: draft.kind === 'leg' || draft.kind === 'beginValues',
+      isBlocking: BLOCKING_DRAFT_KINDS.includes(draft.kind),
       message: `Unfinished: ${draft.title}`,
       target: { kind: 'draft', draft },
     }));
