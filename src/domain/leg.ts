@@ -42,7 +42,7 @@ export type Leg = LegTimes & {
   tripId: string;
   fromAirport: string | null;
   toAirport: string | null;
-  /** The UTC date of the leg's first time. */
+  /** The UTC date from which the leg's times count, which is that of Out. */
   date: CalendarDate;
   fuelUplift: Fuel | null;
   fuelRemaining: Fuel | null;

@@ -55,6 +55,10 @@ it('drops the next day when the time before it is corrected', () => {
   expect(resolveTimes(typed).times.onMinutes).toBe(185);
 });
 
+it('keeps the next day when the times before it are cleared', () => {
+  expect(resolveTimes({ onTime: '0305', ...ON_0305_NEXT_DAY }).times.onMinutes).toBe(1625);
+});
+
 it('reports the order error again when the time is changed to another earlier one', () => {
   const typed = { offTime: '2220', onTime: '2205', ...ON_0305_NEXT_DAY };
   expect(resolveTimes(typed).errors[0]?.message).toBe('On must be after Off (22:20).');

@@ -21,7 +21,8 @@ export const TIME_FIELDS = {
 
 /**
  * The time for which "Next day" was chosen. It applies only while that field still holds
- * nextDayClockMinutes and is still out of order, so a corrected time never keeps the day.
+ * nextDayClockMinutes and no earlier time precedes it on the same day, so a corrected time never
+ * keeps the day, and clearing the times before it does not move it.
  */
 type NextDayChoice = { nextDayKey: LegTimeKey | null; nextDayClockMinutes: number | null };
 
@@ -91,9 +92,8 @@ export function resolveLegTimes(typed: TypedLegTimes): ResolvedLegTimes {
     const earlierTimes = listLegTimes(times);
     const previous = earlierTimes.at(-1);
     const isChosen = typed.nextDayKey === key && typed.nextDayClockMinutes === clockMinutes;
-    if (isChosen && previous && !isLegTimeInOrder({ key, minutes: clockMinutes }, previous)) {
-      nextDayKey = key;
-    }
+    const followsPrevious = previous && isLegTimeInOrder({ key, minutes: clockMinutes }, previous);
+    if (isChosen && !followsPrevious) nextDayKey = key;
     const minutes = clockMinutes + (nextDayKey === null ? 0 : MINUTES_PER_DAY);
     const error = findSequenceError({ key, minutes }, earlierTimes);
     if (error) return { times, nextDayKey, errors: [error, ...errors] };
