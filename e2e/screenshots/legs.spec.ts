@@ -73,6 +73,7 @@ test('new leg', async ({ page }) => {
     return fixtures.insertTripFixture(transaction, { aircraftId });
   });
   await openScreen(page, [{ name: 'Trip', params: { tripId } }]);
+  await captureScreen(page, 'legs-list-empty');
   await pressButton(page, 'Add leg');
   await captureScreen(page, 'legs-editor-new');
   await fillField(page, 'From', 'KT');
@@ -104,11 +105,17 @@ test('long values', async ({ page }) => {
   await openPreview(page);
   const { tripId } = await insertLongTrip(page);
   await openScreen(page, [{ name: 'Trip', params: { tripId } }]);
-  await captureScreen(page, 'legs-list-overlap');
+  await captureScreen(page, 'legs-list-overlap', {
+    scrollTo: page.getByRole('heading', { name: /^Legs/ }),
+  });
   await pressButton(page, /^Leg 1 /);
   await captureScreen(page, 'legs-editor-long');
-  await page.getByRole('button', { name: 'Delete leg' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'legs-editor-more');
+  await captureScreen(page, 'legs-editor-fuel', {
+    scrollTo: page.getByText('Fuel uplift', { exact: true }),
+  });
+  await captureScreen(page, 'legs-editor-more', {
+    scrollTo: page.getByRole('heading', { name: 'More' }),
+  });
   await pressButton(page, /^Operation: /);
   await captureScreen(page, 'legs-operation');
 });

@@ -82,6 +82,7 @@ test('draft trip', async ({ page }) => {
   await pressButton(page, /^Leg in progress/);
   await captureScreen(page, 'trips-editor');
   await pressButton(page, 'Close trip');
+  await page.getByRole('button', { name: 'Close with open checklist', disabled: false }).waitFor();
   await captureScreen(page, 'trips-close-blocked');
   await pressButton(page, 'Back');
   await pressButton(page, /N482TS · Citation/);
@@ -98,6 +99,9 @@ test('closed trip', async ({ page }) => {
   await captureScreen(page, 'trips-closed');
   await pressButton(page, 'Mark paid');
   await captureScreen(page, 'trips-closed-paid');
+  await pressButton(page, /^Paid .*€/);
+  await captureScreen(page, 'trips-payment-menu');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Trip actions');
   await captureScreen(page, 'trips-menu');
   await pressButton(page, 'Reopen trip');
@@ -115,6 +119,9 @@ test('closed trip', async ({ page }) => {
   });
   await openScreen(page, [{ name: 'Trip', params: { tripId } }]);
   await captureScreen(page, 'trips-sent-changed');
+  await captureScreen(page, 'trips-send-history', {
+    scrollTo: page.getByRole('heading', { name: 'Send history' }),
+  });
 });
 
 test('trip with long content', async ({ page }) => {
@@ -129,6 +136,13 @@ test('trip with long content', async ({ page }) => {
   await captureScreen(page, 'trips-begin-values');
   await pressButton(page, 'Done');
   await captureScreen(page, 'trips-editor-overridden');
+  await pressButton(page, /^VP-BLX · /);
+  await captureScreen(page, 'trips-editor-long');
+  await pressButton(page, /^Begin values/);
+  await pressButton(page, "Reset to the aircraft's totals");
+  await captureScreen(page, 'trips-begin-reset');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Close trip');
   await fillField(page, 'Engine 1 hours', '12');
   await fillField(page, 'Airframe hours', '104200');
@@ -139,6 +153,9 @@ test('trip with long content', async ({ page }) => {
   await pressButton(page, 'Replace and close');
   await page.getByRole('button', { name: 'Send report' }).waitFor();
   await captureScreen(page, 'trips-closed-long');
+  await captureScreen(page, 'trips-closed-details', {
+    scrollTo: page.getByRole('group', { name: /^Client: / }),
+  });
   await pressButton(page, 'Back');
   await captureScreen(page, 'trips-list-long');
   await openScreen(page, [{ name: 'AircraftTrips', params: { aircraftId } }]);

@@ -1,15 +1,18 @@
 import type { Confirmation } from '@/components/overlay/ConfirmSheet';
 import type { Metric } from '@/components/ui/MetricRow';
 import { formatClockTime, MINUTES_PER_DAY } from '@/domain/clock-time';
-import { formatOptionalHours } from '@/domain/duration';
+import { formatHours, formatOptionalHours } from '@/domain/duration';
 import {
   calculateBlockHourTenths,
   calculateFlightHourTenths,
+  calculateLegTotals,
+  type Leg,
   LEG_TIME_KEYS,
   LEG_TIME_LABELS,
   type LegTimes,
   listLegTimes,
 } from '@/domain/leg';
+import { joinDetails } from '@/domain/text';
 
 export const BLANK_TIME = '––:––';
 
@@ -45,6 +48,12 @@ export function listDurationMetrics(times: LegTimes): Metric[] {
     { label: 'Flight time', value: formatOptionalHours(calculateFlightHourTenths(times)) },
     { label: 'Block time', value: formatOptionalHours(calculateBlockHourTenths(times)) },
   ];
+}
+
+/** Gives "Legs · 6.1 h flight". */
+export function formatLegsTitle(legs: Leg[]): string {
+  const { flightHourTenths } = calculateLegTotals(legs);
+  return joinDetails('Legs', flightHourTenths > 0 && `${formatHours(flightHourTenths)} h flight`);
 }
 
 /** Gives "Overlaps leg 2" or "Overlaps legs 1, 3". */

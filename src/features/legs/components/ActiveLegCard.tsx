@@ -11,13 +11,14 @@ import { formatElapsedTime } from '@/domain/duration';
 import { formatLegRoute, type Leg, LEG_TIME_LABELS, type LegTimeKey } from '@/domain/leg';
 import { type ActiveLeg, findActiveLeg } from '@/domain/leg-stamp';
 import { joinDetails } from '@/domain/text';
-import type { TripSheet } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
 import { spacing } from '@/theme/metrics';
 import { useCurrentMinute } from '../hooks/use-current-minute';
+import type { DoubleTapGuard } from '../hooks/use-double-tap-guard';
 import { useStampLeg } from '../hooks/use-stamp-leg';
 import { listDurationMetrics, listTimeMetrics } from '../leg-labels';
 import { LegRouteLine } from './LegRouteLine';
+import { LegTimeMetrics } from './LegTimeMetrics';
 
 /** The phase that precedes each time. */
 const PHASE_LABELS: Record<LegTimeKey, string> = {
@@ -54,18 +55,18 @@ function LegSummary({ leg, status, now }: SummaryProps): ReactNode {
         </AppText>
       </View>
       <LegRouteLine leg={leg} />
-      <MetricRow metrics={timeMetrics} />
+      <LegTimeMetrics times={leg} />
     </Touchable>
   );
 }
 
+type Props = { legs: Leg[]; tapGuard: DoubleTapGuard };
+
 /** The leg in progress with its Out/Off/On/In button. Null when there is none. */
-export function ActiveLegCard({ sheet }: { sheet: TripSheet }): ReactNode {
-  const { legs } = sheet;
+export function ActiveLegCard({ legs, tapGuard }: Props): ReactNode {
   const now = useCurrentMinute();
-  const stampLeg = useStampLeg();
+  const stampLeg = useStampLeg(tapGuard);
   const [stampedLegId, setStampedLegId] = useState<string>();
-  if (sheet.status !== 'Draft') return null;
 
   const activeLeg = findActiveLeg(legs, now);
   if (activeLeg) {

@@ -16,17 +16,21 @@ import { useDraftsByParent } from '@/hooks/use-drafts';
 import { useAppContext } from '@/providers/app-context';
 import { spacing } from '@/theme/metrics';
 import { useAddReturnLeg } from '../hooks/use-add-return-leg';
-import { createDeleteLegConfirmation } from '../leg-labels';
+import type { DoubleTapGuard } from '../hooks/use-double-tap-guard';
+import { createDeleteLegConfirmation, formatLegsTitle } from '../leg-labels';
 import { LegRow } from './LegRow';
 import { ReorderLegsSheet } from './ReorderLegsSheet';
 
-export function DraftTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): ReactNode {
+type Props = { sheet: TripSheet; tapGuard: DoubleTapGuard };
+
+/** The leg rows of a Draft, with Add leg, Return leg and Reorder. */
+export function DraftTripLegs({ sheet, tapGuard }: Props): ReactNode {
   const { id: tripId, legs } = sheet;
   const { database, services } = useAppContext();
   const navigation = useAppNavigation();
   const presentOverlay = usePresentOverlay();
   const { requestConfirmation } = useDialogs();
-  const addReturnLeg = useAddReturnLeg();
+  const addReturnLeg = useAddReturnLeg(tapGuard);
   const drafts = useDraftsByParent(tripId, 'leg');
   const newLegDrafts = drafts.filter((draft) => legs.every((leg) => leg.id !== draft.recordId));
   const lastLeg = legs.at(-1);
@@ -55,7 +59,7 @@ export function DraftTripLegs({ sheet, title }: { sheet: TripSheet; title: strin
   return (
     <>
       <SectionHeader
-        title={title}
+        title={formatLegsTitle(legs)}
         accessory={<Button label="Add leg" icon="add" variant="text" onPress={openNewLeg} />}
       />
       <ListGroup>

@@ -11,8 +11,9 @@ import { formatShortDecimal } from '@/domain/decimal';
 import { formatFuel } from '@/domain/fuel';
 import type { Leg } from '@/domain/leg';
 import { spacing } from '@/theme/metrics';
-import { listDurationMetrics, listTimeMetrics } from '../leg-labels';
+import { listDurationMetrics } from '../leg-labels';
 import { LegRouteLine } from './LegRouteLine';
+import { LegTimeMetrics } from './LegTimeMetrics';
 
 type Props = {
   leg: Leg;
@@ -49,7 +50,7 @@ export function LegDetailsSheet(props: Props): ReactNode {
           {formatDate(leg.date)} · UTC
         </AppText>
         <LegRouteLine leg={leg} />
-        <MetricRow metrics={listTimeMetrics(leg)} />
+        <LegTimeMetrics times={leg} />
         <Divider isOnTint />
         <MetricRow metrics={listDurationMetrics(leg)} />
       </Card>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import type { Leg } from '@/domain/leg';
+import { formatLegRoute, type Leg } from '@/domain/leg';
 import { useWindowLayout } from '@/hooks/use-window-layout';
 import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
@@ -29,15 +29,23 @@ function DottedLine(): ReactNode {
 }
 
 function AirportCode({ code }: { code: string | null }): ReactNode {
-  const { isNarrow, isStacked } = useWindowLayout();
+  const { isNarrow } = useWindowLayout();
   return (
-    <AppText variant={isNarrow || isStacked ? 'metric' : 'title'} color={code ? 'text' : 'muted'}>
+    <AppText variant={isNarrow ? 'metric' : 'title'} color={code ? 'text' : 'muted'}>
       {code ?? '––––'}
     </AppText>
   );
 }
 
 export function LegRouteLine({ leg }: { leg: Leg }): ReactNode {
+  const { isStacked } = useWindowLayout();
+  if (isStacked) {
+    return (
+      <AppText variant="heading" align="center">
+        {formatLegRoute(leg)}
+      </AppText>
+    );
+  }
   return (
     <View style={styles.row}>
       <AirportCode code={leg.fromAirport} />
@@ -50,6 +58,6 @@ export function LegRouteLine({ leg }: { leg: Leg }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   line: { flex: 1 },
 });

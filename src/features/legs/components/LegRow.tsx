@@ -52,6 +52,9 @@ export function LegRow(props: Props): ReactNode {
           flightHours && (
             <AppText variant="heading" isTabular>
               {flightHours}
+              <AppText variant="caption" color="muted">
+                {' h'}
+              </AppText>
             </AppText>
           )
         )

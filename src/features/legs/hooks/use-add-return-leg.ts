@@ -3,12 +3,11 @@ import { createReturnLeg, formatLegRoute, type Leg } from '@/domain/leg';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
-import { useDoubleTapGuard } from './use-double-tap-guard';
+import type { DoubleTapGuard } from './use-double-tap-guard';
 
 /** Returns a function that stores the reverse of a leg, and offers Undo. */
-export function useAddReturnLeg(): (previousLeg: Leg) => void {
+export function useAddReturnLeg(guard: DoubleTapGuard): (previousLeg: Leg) => void {
   const { database, services } = useAppContext();
-  const guard = useDoubleTapGuard();
 
   const undo = useAction(async (leg: Leg) => {
     await database.write((transaction) => deleteLeg(transaction, leg));

@@ -4,15 +4,15 @@ import { useServices } from '@/providers/app-context';
 
 const DOUBLE_TAP_INTERVAL_MS = 1500;
 
-type DoubleTapGuard = {
+export type DoubleTapGuard = {
   /** Returns false for a tap that follows the last accepted one too closely. */
   acceptTap(): boolean;
   reset(): void;
 };
 
 /**
- * For a button that stays in place with a new meaning. Its write can finish between the two
- * halves of a double tap, so the pending check of useAction is not enough.
+ * For buttons whose write puts another action in their position. The write can finish between the
+ * two halves of a double tap, so the pending check of useAction is not enough.
  */
 export function useDoubleTapGuard(): DoubleTapGuard {
   const services = useServices();

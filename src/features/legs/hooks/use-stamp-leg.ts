@@ -5,12 +5,11 @@ import type { ActiveLeg, Stamp } from '@/domain/leg-stamp';
 import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
 import { showToast } from '@/providers/toast';
-import { useDoubleTapGuard } from './use-double-tap-guard';
+import type { DoubleTapGuard } from './use-double-tap-guard';
 
 /** Returns a function that sets the next time of a leg to now, and offers Undo. */
-export function useStampLeg(): (activeLeg: ActiveLeg) => void {
+export function useStampLeg(guard: DoubleTapGuard): (activeLeg: ActiveLeg) => void {
   const { database, services } = useAppContext();
-  const guard = useDoubleTapGuard();
 
   const undo = useAction(async (stamp: Stamp) => {
     await database.write((transaction) => undoStamp(transaction, stamp));

@@ -3,7 +3,6 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -24,6 +23,7 @@ import type { FormSource } from '@/operations/form-autosave';
 import { useServices } from '@/providers/app-context';
 import { useRefetchTripSheet } from '../hooks/use-optional-trip-sheet';
 import { CloseCheckList } from './CloseCheckList';
+import { CloseTripButton } from './CloseTripButton';
 import { CounterCard } from './CounterCard';
 import { EndingValueCard } from './EndingValueCard';
 import { TripMetrics } from './TripMetrics';
@@ -95,13 +95,7 @@ export function CloseTripForm({ sheet, drafts, source }: Props): ReactNode {
       title="Close trip"
       action={null}
       isWide
-      footer={
-        <Button
-          label={hasOpenChecklist ? 'Close with open checklist' : 'Close trip'}
-          icon="checkmark-done"
-          onPress={close.run}
-        />
-      }
+      footer={<CloseTripButton hasOpenChecklist={hasOpenChecklist} onPress={close.run} />}
     >
       <Columns
         first={

@@ -13,7 +13,7 @@ import { formatDateRange, formatUtcDateTime } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
 import { getTripDateRange, isChangedSinceSent, type TripSheet } from '@/domain/trip';
 import { formatTripRoute } from '@/domain/trip-listing';
-import { TripLegsSection } from '@/features/legs/components/TripLegsSection';
+import { ClosedTripLegs } from '@/features/legs/components/ClosedTripLegs';
 import { CounterTable } from '@/features/library/components/CounterTable';
 import { useAppNavigation } from '@/features/routes';
 import { useWindowLayout } from '@/hooks/use-window-layout';
@@ -132,7 +132,7 @@ export function ClosedTripSheet({ sheet }: Props): ReactNode {
           <>
             <OverviewCard sheet={sheet} />
             <TripPaymentSection sheet={sheet} />
-            <TripLegsSection sheet={sheet} />
+            <ClosedTripLegs sheet={sheet} />
             <TripSectionRows sheet={sheet} />
           </>
         }

@@ -2,9 +2,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormLoader } from '@/components/form/FormLoader';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { getNewTripOffer } from '@/database/trip-offer';
 import { findTrip, saveTripHeader } from '@/database/trips';
 import { joinDetails } from '@/domain/text';
@@ -16,7 +18,8 @@ import {
   tripSchema,
 } from '@/domain/trip-form';
 import { ActiveLegCard } from '@/features/legs/components/ActiveLegCard';
-import { TripLegsSection } from '@/features/legs/components/TripLegsSection';
+import { DraftTripLegs } from '@/features/legs/components/DraftTripLegs';
+import { useDoubleTapGuard } from '@/features/legs/hooks/use-double-tap-guard';
 import { type RootStackParams, useAppNavigation } from '@/features/routes';
 import { GroundingBanner } from '@/features/squawks/components/GroundingBanner';
 import { useAction } from '@/hooks/use-action';
@@ -27,6 +30,7 @@ import type { FormSource } from '@/operations/form-autosave';
 import { useServices } from '@/providers/app-context';
 import { useAircraftChoice } from '../hooks/use-aircraft-choice';
 import { useDeleteTrip } from '../hooks/use-delete-trip';
+import { NewTripSectionRows } from './NewTripSectionRows';
 import { TripHeaderCard } from './TripHeaderCard';
 import { TripMenuButton } from './TripMenuButton';
 import { TripSectionRows } from './TripSectionRows';
@@ -52,6 +56,8 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
   const deleteTrip = useDeleteTrip({ runTransaction: form.discard, onDeleted: navigation.goBack });
   const hasUnfinishedLegs = useDraftsByParent(tripId, 'leg').length > 0;
   const hasLegs = sheet !== null && (sheet.legs.length > 0 || hasUnfinishedLegs);
+  // Shared, since "Return leg" puts the new leg's "Out now" in its own position.
+  const tapGuard = useDoubleTapGuard();
 
   const [isExpanded, setIsExpanded] = useState(
     !source.isStored || source.draftValues !== null || hasTwoColumns,
@@ -67,6 +73,12 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
     if (!sheet) await form.markEdited();
     if (await form.submit()) onStored?.();
   }, "Couldn't save the trip.");
+
+  /** A trip cannot be stored without an aircraft, so that is asked for first. */
+  function openSection(navigate: () => void): void {
+    if (hasAircraft) storeTrip.run(navigate);
+    else pickAircraft();
+  }
 
   function openFirstLeg(): void {
     navigation.navigate('LegEditor', { tripId, legId: createId() });
@@ -105,6 +117,9 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
       footer={renderFooter()}
     >
       {sheet && <GroundingBanner squawks={sheet.squawks} parentId={tripId} />}
+      {!hasAircraft && (
+        <Banner message="Start with the aircraft. Its hours and cycles become the begin values." />
+      )}
       <Columns
         first={
           <>
@@ -119,26 +134,31 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
                 storeTrip.run(() => navigation.navigate('BeginValues', { tripId }))
               }
             />
-            {sheet && <ActiveLegCard sheet={sheet} />}
+            {sheet && <ActiveLegCard legs={sheet.legs} tapGuard={tapGuard} />}
           </>
         }
         second={
-          sheet ? (
-            <>
-              {hasLegs && <TripLegsSection sheet={sheet} />}
+          <>
+            {hasLegs ? (
+              <DraftTripLegs sheet={sheet} tapGuard={tapGuard} />
+            ) : (
+              <ListGroup>
+                <ListRow
+                  icon="navigate-outline"
+                  title="Legs"
+                  subtitle="Route, times, fuel and pax"
+                  onPress={() => openSection(openFirstLeg)}
+                />
+              </ListGroup>
+            )}
+            {sheet ? (
               <TripSectionRows sheet={sheet} />
-            </>
-          ) : (
-            <EmptyState
-              icon={hasAircraft ? 'navigate-outline' : 'airplane-outline'}
-              title={hasAircraft ? 'Ready for the first leg' : 'Start with the aircraft'}
-              message={
-                hasAircraft
-                  ? 'Change whatever differs, or go straight on.'
-                  : "Its hours and cycles become the trip's begin values."
-              }
-            />
-          )
+            ) : (
+              <NewTripSectionRows
+                onOpen={(route) => openSection(() => navigation.navigate(route, { tripId }))}
+              />
+            )}
+          </>
         }
       />
     </FormScreen>

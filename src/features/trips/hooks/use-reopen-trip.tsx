@@ -22,7 +22,7 @@ export function useReopenTrip(): Action<[tripId: string]> {
       title: `Reopen trip ${trip.tripNumber}?`,
       message: discardsHours
         ? `${registration}'s totals changed after this trip was closed. Reopening discards that change.`
-        : `The trip becomes a Draft, and ${registration} goes back to its begin values until you close it again.`,
+        : `The trip becomes a Draft, and ${registration} goes back to the trip's begin values until you close it again.`,
       details: (
         <>
           <CounterCard title={`${registration} now`} counters={counters.aircraftCounters} />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { saveTypedCounters } from '@/database/aircraft';
 import { listCounterEvents } from '@/database/aircraft-counters';
 import { saveChecklistItem } from '@/database/checklists';
@@ -6,6 +6,7 @@ import type { Transaction } from '@/database/database';
 import { listDraftsByKind } from '@/database/form-drafts';
 import { saveBeginCounters } from '@/database/trip-counters';
 import { getTripSheet } from '@/database/trip-sheet';
+import { deleteTrip } from '@/database/trips';
 import { insertAircraftFixture, insertLegFixture } from '../../../../dev/fixtures';
 import { renderApp } from '../../../../test/render-app';
 import { createUniformCounters, insertFlownTrip } from '../../../../test/trip-store';
@@ -57,13 +58,38 @@ it('lands on the closed sheet with a haptic tap', async () => {
 
 it('closes once on a double tap', async () => {
   const app = await renderCloseTrip();
-  const button = await screen.findByRole('button', { name: 'Close trip' });
+  const button = await screen.findByRole('button', { name: 'Close trip', disabled: false });
   fireEvent.press(button);
   fireEvent.press(button);
   await screen.findByRole('button', { name: 'Send report' });
 
   const events = await app.read((reader) => listCounterEvents(reader, app.seeded.aircraftId, null));
   expect(events.items.map((event) => event.kind)).toEqual(['Close', 'Created']);
+});
+
+describe('opened by a double tap in the editor', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('ignores the second tap', async () => {
+    const app = await renderCloseTrip();
+    await pressButton('Back');
+    const editorButton = await screen.findByRole('button', { name: 'Close trip' });
+    jest.useFakeTimers();
+    fireEvent.press(editorButton);
+    await screen.findByLabelText('Airframe hours');
+    fireEvent.press(screen.getByRole('button', { name: 'Close trip' }));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    jest.useRealTimers();
+
+    expect((await app.readSheet()).status).toBe('Draft');
+  });
+});
+
+it('leads back to the trips when it is restored for a deleted trip', async () => {
+  await renderCloseTrip((transaction, { tripId }) => deleteTrip(transaction, tripId));
+  await pressButton('Back to trips');
+
+  expect(await screen.findByText('No trip sheets yet')).toBeVisible();
 });
 
 it('stores no draft when it is left untouched', async () => {

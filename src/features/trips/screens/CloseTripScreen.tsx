@@ -5,20 +5,21 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
 import { listDraftsByParent } from '@/database/form-drafts';
-import { getTripSheet } from '@/database/trip-sheet';
+import { findTripSheet } from '@/database/trip-sheet';
 import { getEndValuesFormValues, rebaseEndValuesDraft } from '@/domain/end-values-form';
 import { calculateFlownCounters } from '@/domain/trip';
 import type { ScreenProps } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useServices } from '@/providers/app-context';
 import { CloseTripForm } from '../components/CloseTripForm';
+import { DeletedTripState } from '../components/DeletedTripState';
 
 export function CloseTripScreen({ route, navigation }: ScreenProps<'CloseTrip'>): ReactNode {
   const { tripId } = route.params;
   const { decimalSeparator } = useServices().locale;
   // The route's key keeps out the cached sheet of an earlier visit.
   const query = useDatabaseQuery(['closeTrip', route.key], async (reader) => ({
-    sheet: await getTripSheet(reader, tripId),
+    sheet: await findTripSheet(reader, tripId),
     drafts: await listDraftsByParent(reader, tripId),
   }));
 
@@ -30,6 +31,13 @@ export function CloseTripScreen({ route, navigation }: ScreenProps<'CloseTrip'>)
     );
   }
   const { sheet, drafts } = query.data;
+  if (!sheet) {
+    return (
+      <Screen title="Close trip">
+        <DeletedTripState />
+      </Screen>
+    );
+  }
   if (sheet.status !== 'Draft') {
     return (
       <Screen title="Close trip">

@@ -46,7 +46,7 @@ export function OwedTripsScreen({ navigation }: ScreenProps<'OwedTrips'>): React
             icon="checkmark-circle-outline"
             tone="success"
             title="All paid up"
-            message="A closed trip shows here until you mark what it owes you as paid."
+            message="Closed trips with money due to you show here until you mark them paid."
           >
             <Button label="Back to trips" variant="secondary" onPress={navigation.goBack} />
           </EmptyState>

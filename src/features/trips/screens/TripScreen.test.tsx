@@ -78,6 +78,21 @@ describe('a new trip', () => {
     });
   });
 
+  it('is stored when Expenses is opened before any leg', async () => {
+    const app = await renderNewTrip();
+    await pressButton(/^Expenses/);
+    await screen.findByRole('button', { name: 'Add expense' });
+
+    expect(await app.readSheet()).toMatchObject({ tripNumber: '2027-002', legs: [] });
+  });
+
+  it('asks for the aircraft when Legs is opened without one', async () => {
+    await renderApp({ getRoutes: () => [{ name: 'Trip', params: { tripId: 'new' } }] });
+    await pressButton(/^Legs/);
+
+    expect(await screen.findByRole('button', { name: 'Add aircraft' })).toBeVisible();
+  });
+
   it('stores and counts nothing when left untouched', async () => {
     const app = await renderNewTrip();
     await screen.findByLabelText('Client');

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/features/routes';
 import { ClosedTripSheet } from '../components/ClosedTripSheet';
+import { DeletedTripState } from '../components/DeletedTripState';
 import { TripEditor } from '../components/TripEditor';
 import { useOptionalTripSheet } from '../hooks/use-optional-trip-sheet';
 
-export function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactNode {
+export function TripScreen({ route }: ScreenProps<'Trip'>): ReactNode {
   const { tripId } = route.params;
   const query = useOptionalTripSheet(tripId);
   const sheet = query.data;
@@ -27,14 +26,7 @@ export function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactNod
   if (sheet === null && storedTripId === tripId) {
     return (
       <Screen title="Trip">
-        <EmptyState
-          icon="trash-outline"
-          tone="muted"
-          title="Trip deleted"
-          message="Its expenses are under Unassigned."
-        >
-          <Button label="Back to trips" variant="secondary" onPress={navigation.goBack} />
-        </EmptyState>
+        <DeletedTripState />
       </Screen>
     );
   }

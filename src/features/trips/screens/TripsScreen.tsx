@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
@@ -10,9 +11,11 @@ import type { FormDraft } from '@/domain/form-draft';
 import type { TripStatus } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
 import { TrialChip } from '@/features/subscription/components/TrialChip';
+import { useAccess } from '@/features/subscription/hooks/use-access';
 import { useStartTrip } from '@/features/subscription/hooks/use-start-trip';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useWindowLayout } from '@/hooks/use-window-layout';
+import { spacing } from '@/theme/metrics';
 import { LegInProgressRow } from '../components/LegInProgressRow';
 import { TripList } from '../components/TripList';
 import { TripsSummaryCard } from '../components/TripsSummaryCard';
@@ -23,6 +26,17 @@ const STATUS_OPTIONS = [
   { value: null, label: 'All' },
   ...createOptions<TripStatus>(['Draft', 'Closed', 'Sent']),
 ];
+
+/** Null without a chip, so that the list's header gets no empty gap. */
+function TrialChipRow(): ReactNode {
+  const access = useAccess().data;
+  if (!access || access.kind === 'subscribed') return null;
+  return (
+    <View style={styles.trialChipRow}>
+      <TrialChip />
+    </View>
+  );
+}
 
 function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
   const [search, setSearch] = useState('');
@@ -46,7 +60,7 @@ function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
           {/* A search hides these, so that its results stay above the keyboard. */}
           {search === '' && (
             <>
-              <TrialChip />
+              <TrialChipRow />
               <LegInProgressRow />
               <TripsSummaryCard />
             </>
@@ -130,3 +144,7 @@ export function TripsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  trialChipRow: { alignItems: 'flex-start', marginTop: -spacing.xs },
+});

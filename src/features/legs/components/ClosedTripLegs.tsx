@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { usePresentOverlay } from '@/components/overlay/OverlayProvider';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatHours } from '@/domain/duration';
-import { calculateLegTotals, type Leg } from '@/domain/leg';
-import { joinDetails } from '@/domain/text';
+import type { Leg } from '@/domain/leg';
 import type { TripSheet } from '@/domain/trip';
-import { DraftTripLegs } from './DraftTripLegs';
+import { formatLegsTitle } from '../leg-labels';
 import { LegDetailsSheet } from './LegDetailsSheet';
 import { LegRow } from './LegRow';
 
-function ClosedTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): ReactNode {
+export function ClosedTripLegs({ sheet }: { sheet: TripSheet }): ReactNode {
   const presentOverlay = usePresentOverlay();
 
   function openDetails(leg: Leg, legNumber: number): void {
@@ -26,7 +24,7 @@ function ClosedTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): 
 
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={formatLegsTitle(sheet.legs)} />
       <ListGroup>
         {sheet.legs.map((leg, index) => (
           <LegRow
@@ -39,15 +37,4 @@ function ClosedTripLegs({ sheet, title }: { sheet: TripSheet; title: string }): 
       </ListGroup>
     </>
   );
-}
-
-/** Section header, leg rows, Add leg and Return leg. Read-only for a closed trip. */
-export function TripLegsSection({ sheet }: { sheet: TripSheet }): ReactNode {
-  const { flightHourTenths } = calculateLegTotals(sheet.legs);
-  const title = joinDetails(
-    'Legs',
-    flightHourTenths > 0 && `${formatHours(flightHourTenths)} h flight`,
-  );
-  if (sheet.status === 'Draft') return <DraftTripLegs sheet={sheet} title={title} />;
-  return <ClosedTripLegs sheet={sheet} title={title} />;
 }

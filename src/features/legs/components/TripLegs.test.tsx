@@ -40,6 +40,15 @@ describe('a Draft', () => {
     expect(await screen.findByRole('button', { name: /^Leg 2 .*Overlaps leg 1$/ })).toBeVisible();
   });
 
+  it('does not stamp Out with the second tap of a double tap on Return leg', async () => {
+    const app = await renderTripWithLegs({ legs: [{}] });
+    await pressButton('Return leg');
+    app.services.clock.now += 300;
+    await pressButton('Out now');
+
+    expect((await app.readLegs())[1]).toMatchObject({ outMinutes: null });
+  });
+
   it('adds one return leg on a double tap', async () => {
     const app = await renderTripWithLegs({ legs: [{}] });
     await pressButton('Return leg');
