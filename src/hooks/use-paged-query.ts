@@ -19,7 +19,7 @@ export function usePagedQuery<Item, Cursor>(
   readPage: (reader: Reader, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): PagedQuery<Item> {
   const database = useDatabase();
-  const { data, isError, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isError, hasNextPage, isRefetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: createDatabaseQueryKey(key),
     queryFn: ({ pageParam }) =>
       database.read((reader) => readPage(reader, pageParam as Cursor | null)),
@@ -29,11 +29,17 @@ export function usePagedQuery<Item, Cursor>(
     subscribed: useIsScreenFocused(),
   });
 
+  async function loadNextPage(): Promise<void> {
+    // A list reports its end only once, so a request during a refetch waits for that refetch.
+    if (isRefetching && (await refetch({ cancelRefetch: false })).isError) return;
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     items: data?.pages.flatMap((page) => page.items),
     isError,
     loadNextPage: () => {
-      if (hasNextPage && !isFetching) void fetchNextPage();
+      if (hasNextPage) void loadNextPage();
     },
     refetch,
   };
