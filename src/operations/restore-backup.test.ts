@@ -143,6 +143,20 @@ describe('refusals', () => {
     expect(extractEntries.mock.calls.map(([, , name]) => name)).toEqual(['manifest.json']);
   });
 
+  it('needs no free space for a copy that the picker has already made', async () => {
+    const context = await openUsedContext();
+    const { files } = context.services;
+    files.freeByteCount = 1.1e9;
+    const document = { ...createPickedDocument(files, backup), byteCount: 1e9, isCachedCopy: true };
+
+    const isRestored = await restoreBackup(context, document, {
+      monitor: createMonitor(),
+      confirmRestore: async () => true,
+    });
+
+    expect(isRestored).toBe(true);
+  });
+
   it('changes nothing when the confirmation is declined', async () => {
     const context = await openUsedContext();
     const oldState = await readDeviceState(context);

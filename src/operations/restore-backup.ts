@@ -19,7 +19,8 @@ export async function restoreBackup(
 ): Promise<boolean> {
   const { services } = context;
   // The copy of the archive and its extracted contents exist side by side.
-  await checkFreeSpace(services.files, 2 * (document.byteCount ?? 0));
+  const copyCount = document.isCachedCopy ? 1 : 2;
+  await checkFreeSpace(services.files, copyCount * (document.byteCount ?? 0));
 
   return withStagingDataSet(context, async (dataSetId) => {
     const directory = getStagingDirectory(dataSetId);

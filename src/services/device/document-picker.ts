@@ -15,6 +15,7 @@ export function createDeviceDocumentPicker(): DocumentPickerService {
       if (!asset) return null;
       return {
         byteCount: asset.size ?? null,
+        isCachedCopy,
         copyTo: async (path) => {
           const source = new File(asset.uri);
           // Moving an Android content URI would delete the pilot's own file.
