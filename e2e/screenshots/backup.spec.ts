@@ -54,7 +54,7 @@ test('restore and undo', async ({ page }) => {
 
   await openScreen(page, [{ name: 'Backup' }]);
   await page.getByText('Replaced records').waitFor();
-  await captureScreen(page, 'backup-replaced');
+  await captureScreen(page, 'backup-replaced', { scrollTo: page.getByText('Replaced records') });
   await pressButton(page, /^Switch back/);
   await page.getByText('Switch to these records?').waitFor();
   await captureScreen(page, 'backup-undo-confirm');

@@ -7,6 +7,11 @@ function configureBilling(page: Page, state: Partial<FakeBilling>) {
   return page.evaluate((changes) => void Object.assign(preview.services.billing, changes), state);
 }
 
+/** With large text or on a small phone, the outcome of a request is below the pitch. */
+function capturePaywallOffer(page: Page, name: string) {
+  return captureScreen(page, name, { scrollTo: page.getByRole('radio', { name: /^Monthly/ }) });
+}
+
 async function openSettings(page: Page) {
   await openScreen(page, []);
   await pressTab(page, 'Settings');
@@ -33,8 +38,7 @@ test('welcome and Settings', async ({ page }) => {
   await pressButton(page, /^Privacy/);
   await captureScreen(page, 'store-privacy');
   await pressButton(page, 'Back');
-  await page.getByText('Tailsheet 1.0.0').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'store-settings-end');
+  await captureScreen(page, 'store-settings-end', { scrollTo: page.getByText('Your records') });
   await pressButton(page, 'Terms');
   await captureScreen(page, 'store-terms');
 });
@@ -51,13 +55,13 @@ test('Paywall', async ({ page }) => {
   for (const purchaseOutcome of ['refused', 'cancelled', 'pending'] as const) {
     await configureBilling(page, { purchaseOutcome });
     await pressButton(page, 'Subscribe');
-    await captureScreen(page, `store-paywall-${purchaseOutcome}`);
+    await capturePaywallOffer(page, `store-paywall-${purchaseOutcome}`);
   }
   await pressButton(page, 'Restore purchases');
-  await captureScreen(page, 'store-paywall-nothing-to-restore');
+  await capturePaywallOffer(page, 'store-paywall-nothing-to-restore');
   await configureBilling(page, { connection: 'timeout' });
   await pressButton(page, 'Subscribe');
-  await captureScreen(page, 'store-paywall-purchasing');
+  await capturePaywallOffer(page, 'store-paywall-purchasing');
 });
 
 test('Paywall without prices, and with long prices', async ({ page }) => {
@@ -70,7 +74,7 @@ test('Paywall without prices, and with long prices', async ({ page }) => {
     ],
   });
   await pressButton(page, 'Subscribe');
-  await captureScreen(page, 'store-paywall-long-prices');
+  await capturePaywallOffer(page, 'store-paywall-long-prices');
   await pressButton(page, 'Close');
   await configureBilling(page, { connection: 'offline' });
   await writeRecords(page, (transaction) =>
@@ -79,10 +83,14 @@ test('Paywall without prices, and with long prices', async ({ page }) => {
     ),
   );
   await pressButton(page, 'Subscribe');
-  await captureScreen(page, 'store-paywall-offline');
+  await captureScreen(page, 'store-paywall-offline', {
+    scrollTo: page.getByText("Can't reach the App Store"),
+  });
   await configureBilling(page, { connection: 'timeout' });
   await pressButton(page, 'Try again');
-  await captureScreen(page, 'store-paywall-loading');
+  await captureScreen(page, 'store-paywall-loading', {
+    scrollTo: page.getByText('Loading prices'),
+  });
 });
 
 test('crash log', async ({ page }) => {
