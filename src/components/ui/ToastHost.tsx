@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,16 +50,20 @@ const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost(): ReactNode {
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={0}
-      avoidKeyboard={false}
-      animationConfig={NO_ANIMATION}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        animationConfig={NO_ANIMATION}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast rests below the window.
+  layer: { overflow: 'hidden', pointerEvents: 'box-none' },
   toast: { width: '92%', maxWidth: sizes.contentWidth - spacing.xl, borderRadius: radii.button },
 });
