@@ -60,7 +60,13 @@ export function Button(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: 6,
+  },
   filled: {
     borderRadius: radii.button,
     paddingHorizontal: spacing.lg,

@@ -9,6 +9,9 @@ import { radii, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/theme-context';
 import { PLAN_NAMES, PLAN_PERIODS } from '../subscription-text';
 
+/** The longest price that fits beside the plan's name on a small phone. */
+const INLINE_PRICE_LENGTH = 9;
+
 type OptionProps = {
   product: PlanProduct;
   note: string;
@@ -20,7 +23,9 @@ type OptionProps = {
 function PlanOption({ product, note, isSelected, isDisabled, onPress }: OptionProps): ReactNode {
   const { plan, displayPrice } = product;
   const colors = useColors();
-  const { isStacked } = useWindowLayout();
+  const layout = useWindowLayout();
+  const isStacked =
+    layout.isStacked || (layout.isNarrow && displayPrice.length > INLINE_PRICE_LENGTH);
   const surface = isSelected
     ? {
         backgroundColor: colors.tint,
