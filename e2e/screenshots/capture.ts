@@ -20,6 +20,17 @@ async function listAccessibilityViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+/** Unlike scrollIntoView, it leaves the page itself, and so the header, in place. */
+function scrollToElement(element: Element) {
+  let container = element.parentElement;
+  while (container && getComputedStyle(container).overflowY !== 'auto') {
+    container = container.parentElement;
+  }
+  if (!container) return;
+  const offset = element.getBoundingClientRect().top - container.getBoundingClientRect().top;
+  container.scrollTop += offset - 24;
+}
+
 type CaptureOptions = {
   /** The state shows the spinner, which is otherwise waited out. */
   isLoading?: boolean;
@@ -38,7 +49,7 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
     await page.evaluate((scale) => preview.setFontScale(scale), fontScale);
     // Lists measure their rows again after a resize.
     await page.waitForTimeout(250);
-    await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await scrollTo?.evaluate(scrollToElement);
     await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
   }
   expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
