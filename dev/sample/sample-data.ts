@@ -97,8 +97,8 @@ async function insertSentTrip(sample: Sample): Promise<void> {
   await insertExpenses(sample, { tripId, date: getUtcDate(getPastInstant(sample, 7, 0)) }, [
     describeDayRate(2),
   ]);
-  await markItemsDone(transaction, tripId, library.checklistItemIds);
   const closing = { ...transaction, now: getPastInstant(sample, 7, 1150) };
+  await markItemsDone(closing, tripId, library.checklistItemIds);
   await closeTripFixture(closing, tripId);
   const { revision } = await getTrip(transaction, tripId);
   await recordSend(closing, { tripId, revision, formats: ['PDF', 'Sheet'], channel: 'Email' });

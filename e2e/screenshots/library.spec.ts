@@ -18,8 +18,6 @@ test('aircraft pages', async ({ page }) => {
   await captureScreen(page, 'library-aircraft-list');
   await pressButton(page, 'N482TS');
   await captureScreen(page, 'library-aircraft');
-  await page.getByRole('img', { name: /ITT readings/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'library-aircraft-trips');
   await pressButton(page, 'History of totals');
   await captureScreen(page, 'library-counter-history');
 });

@@ -92,8 +92,6 @@ test('squawks', async ({ page }) => {
   await pressButton(page, 'Back');
   await page.getByText(/^Grounding squawk: /).waitFor();
   await captureScreen(page, 'maintenance-aircraft-grounded');
-  await page.getByRole('img', { name: /240|241/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'maintenance-aircraft-sections');
   await pressButton(page, /^Closed squawks/);
   await captureScreen(page, 'maintenance-closed-squawks');
 });

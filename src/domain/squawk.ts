@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import truncate from 'lodash/truncate';
 import type { Instant } from './dates';
 import type { Photo } from './photo';
 import { joinDetails } from './text';
@@ -51,4 +52,9 @@ export function summarizeSquawks(squawks: Squawk[]): string {
   const countPrefix = severityCount < openSquawks.length ? `${severityCount} ` : '';
   const openText = `${openSquawks.length} open, ${countPrefix}${severity.toLowerCase()}`;
   return joinDetails(openText, closedText);
+}
+
+/** Shortens the description for a row or a banner, which links to the whole text. */
+export function formatSquawkPreview({ description }: Squawk): string {
+  return truncate(description, { length: 90, separator: ' ', omission: '…' });
 }

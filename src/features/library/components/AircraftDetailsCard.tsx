@@ -73,6 +73,7 @@ export function AircraftDetailsCard({ form, aircraftId, fixedEngineCount }: Prop
           form={form}
           name="serial"
           label="Serial number"
+          placeholder="Optional"
           autoCapitalize="characters"
         />
       </FieldRow>
@@ -84,7 +85,13 @@ export function AircraftDetailsCard({ form, aircraftId, fixedEngineCount }: Prop
         placeholder="Make and model"
         autoCapitalize="words"
       />
-      <FormTextField form={form} name="operator" label="Operator" autoCapitalize="words" />
+      <FormTextField
+        form={form}
+        name="operator"
+        label="Operator"
+        placeholder="Optional"
+        autoCapitalize="words"
+      />
       <FormSegmentedField
         form={form}
         name="engineKind"

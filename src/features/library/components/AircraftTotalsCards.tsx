@@ -8,13 +8,35 @@ import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { AircraftFormValues } from '@/domain/aircraft-form';
-import { COMPONENT_LABELS, ENGINE_COMPONENTS } from '@/domain/counters';
+import { COMPONENT_LABELS, type CounterComponent, ENGINE_COMPONENTS } from '@/domain/counters';
 import type { AutosavedForm } from '@/hooks/autosaved-form';
 import { CounterFields } from './CounterFields';
 
-type Props = { form: AutosavedForm<AircraftFormValues>; isNew: boolean };
+type Props = {
+  form: AutosavedForm<AircraftFormValues>;
+  /** The aircraft as it was stored when the editor opened. Null for a new one. */
+  storedValues: AircraftFormValues | null;
+};
 
-export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
+/** Shows what Done would replace, since a restored draft can be older than the last trip. */
+function StoredTotalNote(props: Props & { component: CounterComponent }): ReactNode {
+  const { form, storedValues, component } = props;
+  const [hours, cycles] = useWatch({
+    control: form.control,
+    name: [`${component}Hours`, `${component}Cycles`],
+  });
+  const storedHours = storedValues?.[`${component}Hours`];
+  const storedCycles = storedValues?.[`${component}Cycles`];
+  if (!storedHours || (hours === storedHours && cycles === storedCycles)) return null;
+  return (
+    <AppText variant="caption" color="warning">
+      Was {storedHours} hours, {storedCycles} cycles.
+    </AppText>
+  );
+}
+
+export function AircraftTotalsCards({ form, storedValues }: Props): ReactNode {
+  const isNew = storedValues === null;
   const [engineCount, hasApu] = useWatch({
     control: form.control,
     name: ['engineCount', 'hasApu'],
@@ -30,6 +52,7 @@ export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
       <SectionHeader title={isNew ? 'Starting values' : 'Current totals'} />
       <Card title="Airframe">
         <CounterFields form={form} component="airframe" />
+        <StoredTotalNote form={form} storedValues={storedValues} component="airframe" />
       </Card>
       {ENGINE_COMPONENTS.slice(0, engineCount).map((engine) => (
         <Card
@@ -47,6 +70,7 @@ export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
           }
         >
           <CounterFields form={form} component={engine} />
+          <StoredTotalNote form={form} storedValues={storedValues} component={engine} />
           <FormTextField
             form={form}
             name={`${engine}Serial`}
@@ -68,6 +92,7 @@ export function AircraftTotalsCards({ form, isNew }: Props): ReactNode {
       {hasApu && (
         <Card title="APU">
           <CounterFields form={form} component="apu" />
+          <StoredTotalNote form={form} storedValues={storedValues} component="apu" />
         </Card>
       )}
       <AppText variant="caption" color="muted" align="center">

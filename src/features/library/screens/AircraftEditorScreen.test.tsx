@@ -119,3 +119,11 @@ it('offers the engine count when a draft changed it before the first trip', asyn
 
   expect(await screen.findByRole('radio', { name: '2' })).toBeVisible();
 });
+
+it('shows the stored totals beside a restored edit that would replace them', async () => {
+  const app = await renderStoredAircraft();
+  await typeText('Airframe hours', '13');
+  await app.restart();
+
+  expect(await screen.findByText('Was 1200.0 hours, 900 cycles.')).toBeVisible();
+});

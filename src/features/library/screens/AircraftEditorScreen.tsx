@@ -84,7 +84,7 @@ function AircraftForm({ source, tripId }: FormProps): ReactNode {
         }
         second={
           <>
-            <AircraftTotalsCards form={form} isNew={!isStored} />
+            <AircraftTotalsCards form={form} storedValues={isStored ? source.values : null} />
             {isStored && <LibraryEntryActions form={form} kind="aircraft" id={recordId} />}
           </>
         }

@@ -30,6 +30,7 @@ export function LibraryListScreen({ route, navigation }: ScreenProps<'LibraryLis
   const [isArchived, setIsArchived] = useState(false);
   const query = useLibraryEntries({ kind, search, isArchived });
   const drafts = useDraftsByKind(kind);
+  const listedDrafts = isArchived || search.trim() !== '' ? [] : drafts;
 
   function addEntry(): void {
     openEditor({ kind, recordId: createId(), parentId: null });
@@ -80,7 +81,7 @@ export function LibraryListScreen({ route, navigation }: ScreenProps<'LibraryLis
               onChange={setIsArchived}
             />
             <ListGroup>
-              {drafts.map((draft) => (
+              {listedDrafts.map((draft) => (
                 <UnfinishedRow
                   key={draft.recordId}
                   draft={draft}

@@ -43,6 +43,17 @@ it('lists an invalid entry as unfinished', async () => {
   expect(await screen.findByRole('button', { name: 'New passenger, unfinished' })).toBeVisible();
 });
 
+it('omits an unfinished entry from the results of a search', async () => {
+  await renderApp();
+  await openList('Passengers');
+  await pressButton('Add passenger');
+  await fillField('Company', 'Whitlock Partners');
+  await pressButton('Back');
+  await fillField('Search passengers', 'zulu');
+
+  expect(screen.queryByRole('button', { name: 'New passenger, unfinished' })).toBeNull();
+});
+
 it('lists an archived pilot under Archived', async () => {
   await renderApp({ seed: (transaction) => insertPilotFixture(transaction, 'Lee Brandt') });
   await openList('Pilots');

@@ -1,12 +1,9 @@
-import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { findTrip } from '@/database/trips';
-import type { Squawk } from '@/domain/squawk';
+import { formatSquawkPreview, type Squawk } from '@/domain/squawk';
 import { useAppNavigation } from '@/features/routes';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-
-const PREVIEW_OPTIONS = { length: 160, separator: ' ', omission: '…' };
 
 function SquawkBanner({ squawk, parentId }: { squawk: Squawk; parentId: string }): ReactNode {
   const navigation = useAppNavigation();
@@ -25,7 +22,7 @@ function SquawkBanner({ squawk, parentId }: { squawk: Squawk; parentId: string }
     <Banner
       tone="danger"
       title={`Grounding squawk${isSnapshot ? ' at close' : ''}: ${squawk.system}`}
-      message={truncate(squawk.description, PREVIEW_OPTIONS)}
+      message={formatSquawkPreview(squawk)}
       action={{
         label: 'View',
         accessibilityLabel: `View grounding squawk: ${squawk.system}`,

@@ -1,14 +1,10 @@
-import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDate, getUtcDate } from '@/domain/dates';
-import type { Squawk } from '@/domain/squawk';
+import { formatSquawkPreview, type Squawk } from '@/domain/squawk';
 import { getSquawkTone } from '../squawk-tones';
-
-/** The row opens the editor, which shows the whole description. */
-const PREVIEW_OPTIONS = { length: 80, separator: ' ', omission: '…' };
 
 type Props = { squawk: Squawk; isUnfinished?: boolean; onPress(): void };
 
@@ -26,7 +22,7 @@ export function SquawkRow({ squawk, isUnfinished, onPress }: Props): ReactNode {
             {isOpen ? squawk.severity : 'Closed'}
           </AppText>
           {` · Raised ${formatDate(getUtcDate(squawk.createdAt))}\n`}
-          {truncate(squawk.description, PREVIEW_OPTIONS)}
+          {formatSquawkPreview(squawk)}
         </>
       }
       trailing={isUnfinished && <UnfinishedChip />}

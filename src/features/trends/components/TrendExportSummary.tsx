@@ -17,8 +17,11 @@ function describeDates({ firstTakenAt, lastTakenAt }: TrendSummary): string {
   return formatDateRange(getUtcDate(firstTakenAt), getUtcDate(lastTakenAt));
 }
 
-function formatMetric(count: number | undefined): string {
-  return count === undefined ? '–' : formatDecimal(count, 0);
+function createMetric(singular: string, count?: number): { label: string; value: string } {
+  return {
+    label: count === 1 ? singular : `${singular}s`,
+    value: count === undefined ? '–' : formatDecimal(count, 0),
+  };
 }
 
 /** summary is undefined while it loads. */
@@ -34,9 +37,9 @@ export function TrendExportSummary({ aircraft, summary }: Props): ReactNode {
       <Divider isOnTint />
       <MetricRow
         metrics={[
-          { label: 'Readings', value: formatMetric(summary?.entryCount) },
-          { label: 'Engine rows', value: formatMetric(summary?.readingCount) },
-          { label: 'Trips', value: formatMetric(summary?.tripCount) },
+          createMetric('Reading', summary?.entryCount),
+          createMetric('Engine row', summary?.readingCount),
+          createMetric('Trip', summary?.tripCount),
         ]}
       />
     </Card>
