@@ -43,15 +43,11 @@ const COLUMNS = `e.id, e.sequence, e.trip_id AS tripId, e.type_id AS typeId,
 /** Sorts before every expense, since the list is in descending order. */
 const START_CURSOR = { tripSequence: Number.MAX_SAFE_INTEGER, date: '9999-99-99', sequence: 0 };
 
-/** Returns the conditions of filter on the expenses row e. */
+/** Returns the conditions of filter on the expenses row e and its trips row t. */
 function createConditions({ search, category }: ExpenseFilter): string {
   return [
     category ? 'AND e.category = :category' : '',
-    // The subquery runs once, where a condition on the joined trip would run for each expense.
-    search
-      ? `AND (instr(e.search_text, :search) > 0
-          OR e.trip_id IN (SELECT t.id FROM trips t WHERE ${TRIP_MATCHES_SEARCH}))`
-      : '',
+    search ? `AND (instr(e.search_text, :search) > 0 OR ${TRIP_MATCHES_SEARCH})` : '',
   ].join(' ');
 }
 
@@ -94,6 +90,7 @@ async function getGroupTotals(
   const rows = await reader.getAll<Money & { tripId: string | null }>(
     `SELECT e.trip_id AS tripId, e.currency, sum(e.amount_minor_units) AS amountMinorUnits
      FROM json_each(:tripIdsJson) listed CROSS JOIN expenses e ON e.trip_id IS listed.value
+       LEFT JOIN trips t ON t.id = listed.value
      WHERE TRUE ${createConditions(filter)}
      GROUP BY e.trip_id, e.currency`,
     { ...filter, tripIdsJson: JSON.stringify(tripIds) },

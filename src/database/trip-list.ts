@@ -6,6 +6,7 @@ import { isChangedSinceSent, type TripStatus } from '@/domain/trip';
 import { formatTripRoute, type TripListing } from '@/domain/trip-listing';
 import type { Reader } from './database';
 import { createPage, type Page, PAGE_SIZE } from './page';
+import { ALL_OWED_AMOUNTS_SQL, createOwedAmountsSql } from './trip-summary';
 
 export type TripFilter = {
   /** Each word must be in the tail, an airport, the client or the number. */
@@ -22,10 +23,7 @@ const MAX_AIRPORT_LENGTH = 4;
 const EXPENSE_TOTALS_SQL = `SELECT currency, sum(amount_minor_units) AS amount FROM expenses
   WHERE trip_id = trips.id GROUP BY currency`;
 
-const OWED_TOTALS_SQL = `SELECT currency, sum(amount_minor_units) - coalesce(
-    (SELECT sum(amount_minor_units) FROM trip_payments
-     WHERE trip_id = trips.id AND currency = expenses.currency), 0) AS amount
-  FROM expenses WHERE trip_id = trips.id AND is_reimbursed GROUP BY currency HAVING amount > 0`;
+const OWED_TOTALS_SQL = createOwedAmountsSql('trip_id = trips.id');
 
 const LEG_SUMMARY_SQL = `SELECT json_array(
     json_group_array(json_array(position, from_airport, to_airport)),
@@ -89,8 +87,8 @@ function createWordCondition(word: string, parameter: string): string {
        WHERE instr(lower(registration || ' ' || replace(registration, '-', '')), ${parameter}))`,
   ];
   if (word.length <= MAX_AIRPORT_LENGTH) {
-    conditions.push(`trips.id IN (SELECT trip_id FROM legs
-      WHERE instr(from_airport, upper(${parameter})) OR instr(to_airport, upper(${parameter})))`);
+    conditions.push(`EXISTS (SELECT 1 FROM legs WHERE trip_id = trips.id
+      AND (instr(from_airport, upper(${parameter})) OR instr(to_airport, upper(${parameter}))))`);
   }
   return `(${conditions.join(' OR ')})`;
 }
@@ -108,7 +106,7 @@ export async function listTrips(
     'sequence < :cursor',
     filter.status && 'status = :status',
     filter.aircraftId && 'aircraft_id = :aircraftId',
-    filter.isOwed && `status <> 'Draft' AND EXISTS (${OWED_TOTALS_SQL})`,
+    filter.isOwed && `id IN (SELECT trip_id FROM (${ALL_OWED_AMOUNTS_SQL}))`,
     ...words.map((word, index) => createWordCondition(word, `:word${index}`)),
   ];
   const rows = await reader.getAll<{ rowJson: string }>(

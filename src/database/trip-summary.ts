@@ -17,18 +17,26 @@ type TripsSummary = OwedSummary & {
   openSquawkCount: number;
 };
 
-/** Totals what closed trips still owe. An overpaid trip does not offset another trip. */
+/**
+ * Selects trip_id, currency and the amount still owed, for the closed trips whose expenses match
+ * condition. An overpaid trip has no row, so it does not offset another trip.
+ */
+export function createOwedAmountsSql(condition: string): string {
+  return `SELECT trip_id, currency, sum(amount_minor_units) - coalesce(
+      (SELECT sum(amount_minor_units) FROM trip_payments
+       WHERE trip_id = expenses.trip_id AND currency = expenses.currency), 0) AS amount
+    FROM expenses WHERE is_reimbursed AND ${condition} GROUP BY trip_id, currency
+    HAVING amount > 0 AND (SELECT status FROM trips WHERE id = trip_id) <> 'Draft'`;
+}
+
+export const ALL_OWED_AMOUNTS_SQL = createOwedAmountsSql('trip_id IS NOT NULL');
+
 export async function getOwedSummary(reader: Reader): Promise<OwedSummary> {
   const rows = await reader.getAll<Money & { tripCount: number }>(
-    `WITH balances AS MATERIALIZED (
-       SELECT trip_id, currency, sum(amount_minor_units) - coalesce(
-         (SELECT sum(amount_minor_units) FROM trip_payments
-          WHERE trip_id = expenses.trip_id AND currency = expenses.currency), 0) AS amount
-       FROM expenses WHERE trip_id IS NOT NULL AND is_reimbursed GROUP BY trip_id, currency
-       HAVING trip_id NOT IN (SELECT id FROM trips WHERE status = 'Draft'))
+    `WITH owed AS MATERIALIZED (${ALL_OWED_AMOUNTS_SQL})
      SELECT currency, sum(amount) AS amountMinorUnits,
-       (SELECT count(DISTINCT trip_id) FROM balances WHERE amount > 0) AS tripCount
-     FROM balances WHERE amount > 0 GROUP BY currency`,
+       (SELECT count(DISTINCT trip_id) FROM owed) AS tripCount
+     FROM owed GROUP BY currency`,
   );
   return { owedTotals: sumByCurrency(rows), owedTripCount: rows[0]?.tripCount ?? 0 };
 }

@@ -24,7 +24,6 @@ CREATE INDEX trips_by_aircraft ON trips (aircraft_id, sequence);
 CREATE INDEX trips_by_close ON trips (aircraft_id, close_sequence);
 CREATE INDEX trips_by_pic ON trips (pic_id);
 CREATE INDEX trips_by_sic ON trips (sic_id);
-CREATE INDEX trips_by_client ON trips (client, sequence);
 
 CREATE TABLE trip_number_counters (
   year INTEGER PRIMARY KEY,
@@ -96,7 +95,7 @@ CREATE TABLE squawks (
   status TEXT NOT NULL CHECK (status IN ('Open', 'Closed')),
   created_at INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX squawks_by_status ON squawks (status, aircraft_id);
+CREATE INDEX squawks_by_status ON squawks (status, aircraft_id, created_at);
 CREATE INDEX squawks_by_aircraft ON squawks (aircraft_id, created_at);
 CREATE INDEX squawks_by_trip ON squawks (trip_id);
 CREATE INDEX squawks_by_closing_trip ON squawks (closing_trip_id);
