@@ -76,8 +76,10 @@ export async function getRateDefaults(
 ): Promise<{ lastRate: LastRate | null; payment: PaymentValues }> {
   const lastRate = await reader.getFirst<LastRate & { paymentTypeId: string }>(
     `SELECT rate_thousandths AS rateThousandths, currency, payment_type_id AS paymentTypeId
-     FROM expenses e LEFT JOIN trips t ON t.id = e.trip_id
-     WHERE type_id = :typeId AND rate_thousandths IS NOT NULL
+     FROM (SELECT sequence, trip_id, rate_thousandths, currency, payment_type_id FROM expenses
+         WHERE type_id = :typeId ORDER BY sequence DESC LIMIT ${RECENT_EXPENSE_COUNT}) e
+       LEFT JOIN trips t ON t.id = e.trip_id
+     WHERE rate_thousandths IS NOT NULL
        AND lower(t.client) IS (SELECT lower(client) FROM trips WHERE id = :tripId)
      ORDER BY e.sequence DESC LIMIT 1`,
     { typeId, tripId },

@@ -78,7 +78,8 @@ export async function listOmittedLegs(
       ...getParameters(filter),
       // Starts the index search of a date range at the cursor.
       ...(cursor && { firstDate: cursor.date }),
-      cursorDate: cursor?.date ?? '',
+      // SQLite may take its lower bound from cursorDate, which must not precede the range.
+      cursorDate: cursor?.date ?? ('firstDate' in filter.scope ? filter.scope.firstDate : ''),
       cursorSequence: cursor?.tripSequence ?? 0,
       cursorPosition: cursor?.position ?? 0,
     },

@@ -20,10 +20,9 @@ type JoinedRow = TrendReading &
     closedAircraftJson: string | null;
   };
 
-function createSource(filter: TrendFilter): string {
-  return `trend_readings JOIN trips ON trips.id = trip_id
-    WHERE ${filter.tripId ? 'trips.id = :tripId' : 'aircraft_id = :aircraftId'}
-      AND taken_at >= :startAt AND taken_at < :endAt`;
+function createCondition(filter: TrendFilter): string {
+  return `${filter.tripId ? 'trip_id = :tripId' : 'trend_readings.aircraft_id = :aircraftId'}
+    AND taken_at >= :startAt AND taken_at < :endAt`;
 }
 
 export function getTrendSummary(reader: Reader, filter: TrendFilter): Promise<TrendSummary> {
@@ -31,7 +30,7 @@ export function getTrendSummary(reader: Reader, filter: TrendFilter): Promise<Tr
     `SELECT count(*) AS readingCount, count(DISTINCT entry_id) AS entryCount,
        count(DISTINCT trip_id) AS tripCount,
        min(taken_at) AS firstTakenAt, max(taken_at) AS lastTakenAt
-     FROM ${createSource(filter)}`,
+     FROM trend_readings WHERE ${createCondition(filter)}`,
     { ...filter, ...getInstantBounds(filter) },
   );
 }
@@ -51,7 +50,8 @@ export async function listTrendExportRows(
        (SELECT to_airport FROM legs WHERE id = leg_id) AS toAirport,
        (SELECT json_extract(snapshot_json, '$.aircraft') FROM trip_snapshots
         WHERE trip_id = trips.id AND trips.status <> 'Draft') AS closedAircraftJson
-     FROM ${createSource(filter)} ORDER BY taken_at, entry_id, engine_position`,
+     FROM trend_readings JOIN trips ON trips.id = trip_id
+     WHERE ${createCondition(filter)} ORDER BY taken_at, entry_id, engine_position`,
     { ...filter, ...getInstantBounds(filter) },
   );
   return rows.map(({ closedAircraftJson, ...row }) => {

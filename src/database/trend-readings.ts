@@ -29,7 +29,7 @@ export async function listIttPoints(
 ): Promise<IttPoint[]> {
   const points = await reader.getAll<IttPoint>(
     `SELECT entry_id AS entryId, taken_at AS takenAt, itt_celsius AS ittCelsius
-     FROM trend_readings JOIN trips ON trips.id = trip_id
+     FROM trend_readings
      WHERE aircraft_id = :aircraftId AND engine_position = :enginePosition
        AND itt_celsius IS NOT NULL
      ORDER BY taken_at DESC, entry_id DESC LIMIT :limit`,
@@ -60,19 +60,20 @@ export async function saveTrendEntry(
   entry: Pick<TrendReading, 'entryId' | 'tripId'>,
   readings: Omit<TrendReading, 'entryId' | 'tripId'>[],
 ): Promise<void> {
-  await getDraftTrip(transaction, entry.tripId);
+  const { aircraftId } = await getDraftTrip(transaction, entry.tripId);
   await transaction.run('DELETE FROM trend_readings WHERE entry_id = :entryId', entry);
   for (const reading of readings) {
     await transaction.run(
-      `INSERT INTO trend_readings (entry_id, engine_position, trip_id, leg_id, altitude_feet,
-         oat_tenths, ias_knots, n1_tenths, n2_tenths, torque_foot_pound_tenths, torque_psi_tenths,
-         torque_percent_tenths, np_tenths, ng_tenths, itt_celsius, fuel_flow_tenths,
-         oil_pressure_tenths, oil_temperature_celsius, taken_at)
-       VALUES (:entryId, :enginePosition, :tripId, (SELECT id FROM legs WHERE id = :legId),
+      `INSERT INTO trend_readings (entry_id, engine_position, trip_id, aircraft_id, leg_id,
+         altitude_feet, oat_tenths, ias_knots, n1_tenths, n2_tenths, torque_foot_pound_tenths,
+         torque_psi_tenths, torque_percent_tenths, np_tenths, ng_tenths, itt_celsius,
+         fuel_flow_tenths, oil_pressure_tenths, oil_temperature_celsius, taken_at)
+       VALUES (:entryId, :enginePosition, :tripId, :aircraftId,
+         (SELECT id FROM legs WHERE id = :legId),
          :altitudeFeet, :oatTenths, :iasKnots, :n1Tenths, :n2Tenths, :torqueFootPoundTenths,
          :torquePsiTenths, :torquePercentTenths, :npTenths, :ngTenths, :ittCelsius,
          :fuelFlowTenths, :oilPressureTenths, :oilTemperatureCelsius, :takenAt)`,
-      { ...reading, ...entry },
+      { ...reading, ...entry, aircraftId },
     );
   }
 }

@@ -18,6 +18,7 @@ import { findExpense } from './expenses';
 import { deleteLeg } from './legs';
 import { savePassenger, savePilot } from './people';
 import { recordSend } from './share-events';
+import { listIttPoints } from './trend-readings';
 import { getTripContents } from './trip-contents';
 import { saveBeginCounters } from './trip-counters';
 import { deleteTrip, getTrip, saveTripHeader } from './trips';
@@ -100,6 +101,16 @@ describe("changing a Draft's aircraft", () => {
 
     expect((await store.getSheet(tripId)).squawks).toMatchObject([
       { id: 'own', aircraftId: singleId },
+    ]);
+  });
+
+  it("moves the trip's readings to the new aircraft's ITT history", async () => {
+    await store.write((transaction) => insertTrendEntryFixture(transaction, tripId));
+    await updateHeader({ aircraftId: singleId });
+
+    const filter = { aircraftId: singleId, enginePosition: 1, limit: 10 };
+    expect(await store.read((reader) => listIttPoints(reader, filter))).toMatchObject([
+      { ittCelsius: 688 },
     ]);
   });
 

@@ -62,6 +62,7 @@ async function moveTripToAircraft(
     'DELETE FROM trip_snapshots WHERE trip_id = :tripId',
     'DELETE FROM checklist_results WHERE trip_id = :tripId',
     "DELETE FROM form_drafts WHERE record_id = :tripId AND kind IN ('beginValues', 'endValues')",
+    'UPDATE trend_readings SET aircraft_id = :aircraftId WHERE trip_id = :tripId',
     'UPDATE squawks SET aircraft_id = :aircraftId WHERE trip_id = :tripId',
     `UPDATE squawks SET closing_trip_id = NULL
      WHERE closing_trip_id = :tripId AND aircraft_id <> :aircraftId`,

@@ -113,6 +113,8 @@ CREATE TABLE trend_readings (
   entry_id TEXT NOT NULL,
   engine_position INTEGER NOT NULL CHECK (engine_position BETWEEN 1 AND 4),
   trip_id TEXT NOT NULL REFERENCES trips (id) ON DELETE CASCADE,
+  -- The trip's aircraft, so that one index gives an aircraft's readings in time order.
+  aircraft_id TEXT NOT NULL REFERENCES aircraft,
   leg_id TEXT REFERENCES legs ON DELETE SET NULL,
   altitude_feet INTEGER,
   oat_tenths INTEGER,
@@ -134,7 +136,7 @@ CREATE TABLE trend_readings (
 ) STRICT;
 CREATE INDEX trend_readings_by_trip ON trend_readings (trip_id);
 CREATE INDEX trend_readings_by_leg ON trend_readings (leg_id);
-CREATE INDEX trend_readings_by_time ON trend_readings (taken_at);
+CREATE INDEX trend_readings_by_aircraft ON trend_readings (aircraft_id, taken_at, entry_id);
 
 CREATE TABLE share_events (
   id TEXT PRIMARY KEY,

@@ -157,7 +157,11 @@ function SquawkForm(props: { source: LoadedForm<Loaded>; parentId: string }): Re
               />
             </Card>
             <Card title="Photos">
-              <PhotoStrip owner={{ kind: 'squawk', id }} onBeforeCapture={form.markEdited} />
+              <PhotoStrip
+                owner={{ kind: 'squawk', id }}
+                onBeforeCapture={form.markEdited}
+                onLeftEmpty={form.unmarkEdited}
+              />
             </Card>
             {isStored && (
               <Button

@@ -62,7 +62,8 @@ function SearchableTripList({ drafts }: { drafts: FormDraft[] }): ReactNode {
             <>
               <TrialChipRow />
               <LegInProgressRow />
-              <TripsSummaryCard />
+              {/* Reads share one queue, and these totals must not delay the first page. */}
+              {query.items && <TripsSummaryCard />}
             </>
           )}
           <SearchField
