@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import uniq from 'lodash/uniq';
 import { useController, useForm } from 'react-hook-form';
 import * as fixtures from '../../dev/fixtures';
-import { renderApp, settleApp, type TestRoute } from '../render-app';
-import { fillField, typeText } from '../user-actions';
+import { renderApp, settleApp } from '../render-app';
+import { fillField, pressButton, typeText } from '../user-actions';
 import { recordStatements } from './statement-log';
 
 // An editor calls useForm on each render, and a field calls useController.
@@ -18,16 +18,21 @@ jest.mock('react-hook-form', () => {
 
 const DRAFT_WRITE = expect.stringMatching(/^INSERT INTO form_drafts /);
 
-const TRIP_EDITOR: TestRoute = { name: 'Trip', params: { tripId: 'trip', opensDetails: true } };
-const LEG_EDITOR: TestRoute = { name: 'LegEditor', params: { tripId: 'trip', legId: 'leg' } };
-const TREND_EDITOR: TestRoute = { name: 'TrendEntry', params: { tripId: 'trip', entryId: 'new' } };
-const EXPENSE_EDITOR: TestRoute = {
-  name: 'ExpenseEditor',
-  params: { tripId: 'trip', expenseId: 'expense' },
+/** The buttons that lead from the trip to each editor. */
+const EDITOR_BUTTONS = {
+  trip: [/^N482TS/],
+  leg: [/^Leg 1/],
+  trend: [/^Trend/, 'Add reading'],
+  expense: [/^Expenses/, /^Fuel/],
 };
 
-/** Opens editor above the Trips tab and the trip's expenses. Returns the log of later statements. */
-async function renderEditor(editor: TestRoute, label: string): Promise<string[]> {
+type Editor = keyof typeof EDITOR_BUTTONS;
+
+/**
+ * Opens editor by taps from the Trips tab, so that each hidden screen has loaded its data.
+ * Returns the log of later statements.
+ */
+async function renderEditor(editor: Editor, label: string): Promise<string[]> {
   let statements: string[] = [];
   await renderApp({
     configure: (services) => {
@@ -35,12 +40,12 @@ async function renderEditor(editor: TestRoute, label: string): Promise<string[]>
     },
     seed: async (transaction) => {
       const aircraftId = await fixtures.insertAircraftFixture(transaction);
-      const tripId = await fixtures.insertTripFixture(transaction, { id: 'trip', aircraftId });
-      await fixtures.insertLegFixture(transaction, { id: 'leg', tripId });
-      await fixtures.insertExpenseFixture(transaction, { id: 'expense', tripId });
+      const tripId = await fixtures.insertTripFixture(transaction, { aircraftId });
+      await fixtures.insertLegFixture(transaction, { tripId });
+      await fixtures.insertExpenseFixture(transaction, { tripId });
     },
-    getRoutes: () => [{ name: 'TripExpenses', params: { tripId: 'trip' } }, editor],
   });
+  for (const name of [/2027-001/, ...EDITOR_BUTTONS[editor]]) await pressButton(name);
   await screen.findByLabelText(label);
   await waitUntilIdle(statements);
   statements.length = 0;
@@ -61,7 +66,7 @@ function listTextElements() {
 }
 
 /** Types text, and returns what that rendered and which statements it ran. */
-async function measureKeystroke(editor: TestRoute, label: string, text: string) {
+async function measureKeystroke(editor: Editor, label: string, text: string) {
   const statements = await renderEditor(editor, label);
   // An element that renders again gets a new props object.
   const previousProps = new Set(listTextElements().map((element) => element.props));
@@ -81,30 +86,30 @@ async function measureKeystroke(editor: TestRoute, label: string, text: string) 
 }
 
 const KEYSTROKES = [
-  { editor: EXPENSE_EDITOR, label: 'Amount', text: '1486.2', field: 'amount', texts: ['1486.2'] },
+  { editor: 'expense', label: 'Amount', text: '1486.2', field: 'amount', texts: ['1486.2'] },
   {
-    editor: EXPENSE_EDITOR,
+    editor: 'expense',
     label: 'Vendor',
     text: 'R',
     field: 'vendor',
     texts: ['R', 'Recent', 'Roaring Fork Air'],
   },
-  { editor: EXPENSE_EDITOR, label: 'Note', text: 'I', field: 'note', texts: ['I'] },
-  { editor: LEG_EDITOR, label: 'To', text: 'KAS', field: 'toAirport', texts: ['KAS'] },
+  { editor: 'expense', label: 'Note', text: 'I', field: 'note', texts: ['I'] },
+  { editor: 'leg', label: 'To', text: 'KAS', field: 'toAirport', texts: ['KAS'] },
   {
-    editor: LEG_EDITOR,
+    editor: 'leg',
     label: 'On',
     text: '15:20',
     field: 'onTime',
     texts: ['15:20', '1.3', 'Flight time', '1.8', 'Block time'],
   },
-  { editor: LEG_EDITOR, label: 'Remarks', text: 'I', field: 'remarks', texts: ['I'] },
-  { editor: TREND_EDITOR, label: 'Altitude', text: '4', field: 'altitudeFeet', texts: ['4'] },
-  { editor: TREND_EDITOR, label: 'ITT', text: '6', field: 'ittCelsiusEngine1', texts: ['6'] },
-  { editor: TRIP_EDITOR, label: 'Client', text: 'M', field: 'client', texts: ['M'] },
-];
+  { editor: 'leg', label: 'Remarks', text: 'I', field: 'remarks', texts: ['I'] },
+  { editor: 'trend', label: 'Altitude', text: '4', field: 'altitudeFeet', texts: ['4'] },
+  { editor: 'trend', label: 'ITT', text: '6', field: 'ittCelsiusEngine1', texts: ['6'] },
+  { editor: 'trip', label: 'Client', text: 'M', field: 'client', texts: ['M'] },
+] as const;
 
-describe.each(KEYSTROKES)('a keystroke in $label of $editor.name', (keystroke) => {
+describe.each(KEYSTROKES)('a keystroke in $label of the $editor editor', (keystroke) => {
   const { editor, label, text, field, texts } = keystroke;
 
   it('renders only that field and what is computed from it', async () => {
@@ -123,7 +128,7 @@ describe.each(KEYSTROKES)('a keystroke in $label of $editor.name', (keystroke) =
 });
 
 it('also looks for a duplicate on a keystroke in the trip number', async () => {
-  const { statements } = await measureKeystroke(TRIP_EDITOR, 'Trip number', '2027-00');
+  const { statements } = await measureKeystroke('trip', 'Trip number', '2027-00');
 
   expect(statements).toEqual([
     DRAFT_WRITE,
@@ -131,12 +136,13 @@ it('also looks for a duplicate on a keystroke in the trip number', async () => {
   ]);
 });
 
-it('refetches no hidden list when a blur writes the record', async () => {
-  const statements = await renderEditor(EXPENSE_EDITOR, 'Note');
+it('refetches no hidden list or trip sheet when a blur writes the record', async () => {
+  const statements = await renderEditor('expense', 'Note');
 
   await fillField('Note', 'Ice');
   await waitUntilIdle(statements);
 
   expect(statements).toContainEqual(expect.stringMatching(/^INSERT INTO expenses /));
   expect(statements).not.toContainEqual(expect.stringMatching(/ORDER BY (t\.)?sequence DESC/));
+  expect(statements).not.toContainEqual(expect.stringMatching(/ FROM legs /));
 });
