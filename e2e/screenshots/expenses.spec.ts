@@ -47,6 +47,13 @@ test('expenses tab', async ({ page }) => {
   await page.getByText('Move', { exact: true }).first().click();
   await captureScreen(page, 'expenses-trip-picker');
   await pressButton(page, 'Close');
+  await dragByTouch(page, 300, (box?.y ?? 0) + 10, -200, 0);
+  await page.waitForTimeout(600);
+  await page.getByText('Delete', { exact: true }).filter({ visible: true }).first().click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.waitForTimeout(600);
+  await page.screenshot({ path: 'screenshots/expenses-undo.light.png' });
+  await pressButton(page, 'Undo');
 
   await page.getByRole('searchbox').fill('zzz');
   await page.getByText('No matching expenses').waitFor();
@@ -108,6 +115,10 @@ test('receipt capture', async ({ page }) => {
   await page.screenshot({ path: 'screenshots/expenses-viewer-zoomed.light.png' });
   await pressButton(page, 'Replace');
   await captureScreen(page, 'expenses-replace-photo');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Receipt page 2');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'expenses-delete-photo');
 });
 
 test('editor states', async ({ page }) => {
@@ -135,6 +146,50 @@ test('editor states', async ({ page }) => {
   await fillField(page, 'Amount', '1,000,000.01');
   await pressButton(page, 'Done');
   await captureScreen(page, 'expenses-editor-errors');
+});
+
+test('type pickers', async ({ page }) => {
+  await openPreview(page);
+  await openScreen(page, [{ name: 'ExpenseEditor', params: { expenseId: 'new', tripId: null } }]);
+  await pressButton(page, 'Type: Choose');
+  await page.getByRole('radio', { name: 'Fuel' }).waitFor();
+  await captureScreen(page, 'expenses-type-picker');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Paid with/);
+  await page.getByRole('radio', { name: 'Cash' }).waitFor();
+  await captureScreen(page, 'expenses-payment-picker');
+  await page.getByRole('searchbox').fill('My Amex');
+  await pressButton(page, 'Add “My Amex”');
+  await page.getByRole('dialog', { name: /^Are you paid back/ }).waitFor();
+  await captureScreen(page, 'expenses-new-payment-type');
+});
+
+test('late receipt on a sent trip', async ({ page }) => {
+  await openPreview(page);
+  const tripId = await writeRecords(page, async (transaction, fixtures) => {
+    const { id } = await transaction.getOne<{ id: string }>(
+      "SELECT id FROM trips WHERE status = 'Sent'",
+    );
+    await transaction.run(
+      `INSERT INTO trip_payments (id, trip_id, date, currency, amount_minor_units)
+       VALUES ('payment', :id, '2027-01-06', 'USD', 300000)`,
+      { id },
+    );
+    await fixtures.insertExpenseFixture(transaction, {
+      tripId: id,
+      typeId: 'parking',
+      paymentTypeId: 'personal-card',
+      vendor: 'Teterboro Parking',
+      amountMinorUnits: 4200,
+    });
+    return id;
+  });
+  await openScreen(page, [{ name: 'TripExpenses', params: { tripId } }]);
+  await page.getByText('Teterboro Parking').waitFor();
+  await captureScreen(page, 'expenses-trip-changed');
+  await pressButton(page, 'Send again');
+  await page.getByRole('button', { name: 'Preview PDF' }).waitFor({ timeout: 90_000 });
+  await captureScreen(page, 'export-after-payment');
 });
 
 test('closed trip with long content', async ({ page }) => {

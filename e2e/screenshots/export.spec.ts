@@ -62,6 +62,17 @@ test('send report with warnings and failures', async ({ page }) => {
   await captureScreen(page, 'export-failure');
 });
 
+test('send report with a missing photo', async ({ page }) => {
+  await openPreview(page);
+  const tripId = await closeSampleTrip(page);
+  await writeRecords(page, (transaction) =>
+    transaction.run("UPDATE photos SET id = id || '-missing'"),
+  );
+  await openExport(page, tripId);
+  await page.getByText('missing from this device').waitFor();
+  await captureScreen(page, 'export-missing-photos');
+});
+
 test('send report of a draft', async ({ page }) => {
   await openPreview(page);
   const { id: tripId } = await writeRecords(page, (transaction) =>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnfinishedChip } from '@/components/form/UnfinishedRow';
-import { AppText } from '@/components/ui/AppText';
 import { ListGroup, ListGroupItem } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -36,11 +35,7 @@ function GroupHeader({
     <View style={[styles.groupHeader, !isFirst && styles.laterGroupHeader]}>
       <SectionHeader
         title={expense.tripTitle ?? 'Unassigned'}
-        accessory={
-          <AppText variant="bodyStrong" isTabular>
-            {formatMoneyTotals(expense.groupTotals)}
-          </AppText>
-        }
+        value={formatMoneyTotals(expense.groupTotals)}
       />
     </View>
   );

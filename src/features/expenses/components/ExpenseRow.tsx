@@ -19,7 +19,8 @@ export function ExpenseRow({ expense, onPress }: Props): ReactNode {
   const isReceiptMissing = usePhotoUris(firstPhotoId) === null;
   const amount = formatMoney(expense);
   const quantityAndRate = formatQuantityAndRate(expense);
-  const date = formatShortDate(expense.date, getLocalDate(getNow()));
+  // No-break spaces keep the date on one line when a long vendor wraps.
+  const date = formatShortDate(expense.date, getLocalDate(getNow())).replace(/ /g, '\u00a0');
   const details = joinDetails(quantityAndRate ?? expense.vendor, date);
   const warnings = joinDetails(
     firstPhotoId === null && quantityAndRate === null && 'No receipt',

@@ -3,13 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { formatMoney, formatMoneyTotals, sumByCurrency } from '@/domain/money';
-import { calculateDueToPilot } from '@/domain/reimbursement';
+import { formatMoney, formatMoneyTotals, type Money, sumByCurrency } from '@/domain/money';
+import { calculateDueToPilot, subtractPayments } from '@/domain/reimbursement';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
 import { spacing } from '@/theme/metrics';
 
-/** The trip's total per currency, and the part of it that the pilot is reimbursed for. */
+function BalanceRow({ label, totals }: { label: string; totals: Money[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText color="muted">{label}</AppText>
+      <AppText variant="bodyStrong" isTabular>
+        {formatMoneyTotals(totals) || 'Nothing'}
+      </AppText>
+    </View>
+  );
+}
+
+/** The trip's total per currency, the part that the pilot is reimbursed for, and what is unpaid. */
 export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode {
   const totals = sumByCurrency(sheet.expenses);
   const dueTotals = calculateDueToPilot(sheet.expenses);
@@ -35,12 +46,10 @@ export function TripExpensesSummary({ sheet }: { sheet: TripSheet }): ReactNode 
         ))}
       </View>
       <Divider isOnTint />
-      <View style={styles.row}>
-        <AppText color="muted">Due to pilot</AppText>
-        <AppText variant="bodyStrong" isTabular>
-          {formatMoneyTotals(dueTotals) || 'Nothing'}
-        </AppText>
-      </View>
+      <BalanceRow label="Due to pilot" totals={dueTotals} />
+      {sheet.payments.length > 0 && (
+        <BalanceRow label="Still owed" totals={subtractPayments(dueTotals, sheet.payments)} />
+      )}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadState } from '@/components/ui/LoadState';
 import { Screen } from '@/components/ui/Screen';
 import { isChangedSinceSent, type TripSheet } from '@/domain/trip';
-import type { ScreenProps } from '@/features/routes';
+import { type ScreenProps, useAppNavigation } from '@/features/routes';
 import { useTripSheet } from '@/features/trips/hooks/use-trip-sheet';
 import { ExpenseList } from '../components/ExpenseList';
 import { TripExpensesSummary } from '../components/TripExpensesSummary';
@@ -14,8 +14,18 @@ import { useOpenExpense } from '../hooks/use-open-expense';
 const TITLE = 'Trip expenses';
 
 function ClosedTripBanner({ sheet }: { sheet: TripSheet }): ReactNode {
+  const navigation = useAppNavigation();
   if (isChangedSinceSent(sheet)) {
-    return <Banner tone="warning" message="Changed since sent. Send the report again." />;
+    return (
+      <Banner
+        tone="warning"
+        message="Changed since sent."
+        action={{
+          label: 'Send again',
+          onPress: () => navigation.navigate('Export', { tripId: sheet.id }),
+        }}
+      />
+    );
   }
   return <Banner message="This trip is closed. You can still add late receipts." />;
 }
