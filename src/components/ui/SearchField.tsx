@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.input - 2,
     padding: 0,
+    paddingVertical: spacing.sm,
     fontSize: typography.control.fontSize,
   },
 });

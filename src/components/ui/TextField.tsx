@@ -82,7 +82,13 @@ const NEXT_FIELD_PROPS: TextInputProps = {
 };
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: sizes.input - 2, padding: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2,
+    padding: 0,
+    paddingVertical: spacing.sm,
+  },
   text: { fontSize: typography.control.fontSize, fontWeight: '600' },
   code: { fontSize: typography.heading.fontSize, fontWeight: '700', textAlign: 'center' },
   amount: { fontSize: typography.title.fontSize, fontWeight: '800', minHeight: 62 },

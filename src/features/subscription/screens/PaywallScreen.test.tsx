@@ -18,7 +18,9 @@ async function pressSubscribe() {
   await pressButton('Subscribe');
 }
 
-function findNewTripHeading() {
+/** Waits for the editor, whose heading replaces that of its loading state. */
+async function findNewTripHeading() {
+  await screen.findByRole('button', { name: /^Aircraft/ });
   return screen.findByRole('heading', { name: 'New trip' });
 }
 
