@@ -64,6 +64,8 @@ test('trips on first launch', async ({ page }) => {
 
 test('trips list and new trip', async ({ page }) => {
   await openPreview(page);
+  await page.getByRole('button', { name: /^Owed to you/ }).waitFor();
+  await page.getByRole('button', { name: /^Leg in progress/ }).waitFor();
   await captureScreen(page, 'trips-list');
   await page.getByRole('searchbox').fill('LFPB');
   await captureScreen(page, 'trips-no-results');

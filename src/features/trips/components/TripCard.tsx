@@ -19,12 +19,12 @@ type Props = { trip: TripListing; today: CalendarDate; onPress(): void };
 
 /** The content of a trip's card. Screen readers name it by its text. */
 export function TripCard({ trip, today, onPress }: Props): ReactNode {
-  const { isStacked } = useWindowLayout();
+  const { isNarrow, isStacked } = useWindowLayout();
   const { dateRange, amounts } = trip;
   return (
     <Touchable onPress={onPress} style={styles.card}>
       <View style={isStacked ? styles.stack : styles.row}>
-        {!isStacked && <IconTile icon="airplane-outline" />}
+        {!isStacked && !isNarrow && <IconTile icon="airplane-outline" />}
         <View style={!isStacked && styles.fill}>
           <AppText variant="bodyStrong">{trip.route}</AppText>
           <AppText variant="caption" color="muted">

@@ -59,10 +59,12 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
   // Shared, since "Return leg" puts the new leg's "Out now" in its own position.
   const tapGuard = useDoubleTapGuard();
 
-  const [isExpanded, setIsExpanded] = useState(
-    !source.isStored || source.draftValues !== null || hasTwoColumns,
+  // Null leaves the header to the layout, which has room for it with two columns.
+  const [expansionOverride, setExpansionOverride] = useState<boolean | null>(
+    !source.isStored || source.draftValues !== null ? true : null,
   );
-  if (opensDetails && !isExpanded) setIsExpanded(true);
+  const isExpanded = expansionOverride ?? hasTwoColumns;
+  if (opensDetails && !isExpanded) setExpansionOverride(true);
   useEffect(() => {
     if (opensDetails) navigation.setParams({ opensDetails: undefined });
   }, [navigation, opensDetails]);
@@ -82,7 +84,7 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
 
   function openFirstLeg(): void {
     navigation.navigate('LegEditor', { tripId, legId: createId() });
-    setIsExpanded(hasTwoColumns);
+    setExpansionOverride(null);
   }
 
   function renderFooter(): ReactNode {
@@ -128,7 +130,7 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
               tripId={tripId}
               sheet={sheet}
               isExpanded={isExpanded}
-              onExpandedChange={setIsExpanded}
+              onExpandedChange={setExpansionOverride}
               onPickAircraft={pickAircraft}
               onEditBeginValues={() =>
                 storeTrip.run(() => navigation.navigate('BeginValues', { tripId }))

@@ -62,8 +62,10 @@ function PaymentRow({ tripId, payment }: { tripId: string; payment: TripPayment 
     <ListRow
       icon="checkmark-circle-outline"
       tone="success"
-      title={`Paid ${formatDate(payment.date)}`}
+      title="Paid"
+      subtitle={formatDate(payment.date)}
       value={amountText}
+      aria-label={`Paid ${formatDate(payment.date)}, ${amountText}`}
       onPress={showPaymentMenu}
     />
   );

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
+import { useDialogs } from '@/components/overlay/use-dialogs';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { deleteDraft } from '@/database/form-drafts';
 import type { FormDraft } from '@/domain/form-draft';
 import { useAppNavigation } from '@/features/routes';
 import { useAction } from '@/hooks/use-action';
@@ -11,20 +14,41 @@ import { useAppContext } from '@/providers/app-context';
 export function UnstoredTripRows({ drafts }: { drafts: FormDraft[] }): ReactNode {
   const context = useAppContext();
   const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
   const openTrip = useAction(async (tripId: string) => {
     const access = await getAccess(context);
     if (access.kind === 'blocked') navigation.navigate('Paywall', { origin: 'newTrip' });
     else navigation.navigate('Trip', { tripId });
   }, "Couldn't open the trip.");
 
+  // The editor also offers Discard, but does not open while access is blocked.
+  const confirmDiscard = useAction(async (draft: FormDraft) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard unfinished trip?',
+      message: 'The crew, client and number that you entered will be lost.',
+      confirmLabel: 'Discard trip',
+      isDestructive: true,
+    });
+    if (isConfirmed) await context.database.write((transaction) => deleteDraft(transaction, draft));
+  }, "Couldn't discard the trip.");
+
   return (
     <ListGroup>
       {drafts.map((draft) => (
-        <UnfinishedRow
+        <SwipeRow
           key={draft.recordId}
-          draft={draft}
-          onPress={() => openTrip.run(draft.recordId)}
-        />
+          itemId={draft.recordId}
+          actions={[
+            {
+              label: 'Discard',
+              icon: 'trash-outline',
+              tone: 'danger',
+              onPress: () => confirmDiscard.run(draft),
+            },
+          ]}
+        >
+          <UnfinishedRow draft={draft} onPress={() => openTrip.run(draft.recordId)} />
+        </SwipeRow>
       ))}
     </ListGroup>
   );

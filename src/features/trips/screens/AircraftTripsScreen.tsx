@@ -22,7 +22,7 @@ export function AircraftTripsScreen({ route }: ScreenProps<'AircraftTrips'>): Re
           <EmptyState
             icon="airplane-outline"
             title="No trips in this aircraft"
-            message="Each trip that you fly in it shows here."
+            message="Trips that you fly in it show here."
           >
             <Button label="New trip" icon="add" onPress={startTrip} />
           </EmptyState>

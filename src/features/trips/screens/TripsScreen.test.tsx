@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Transaction } from '@/database/database';
-import { saveDraft } from '@/database/form-drafts';
+import { listDraftsByKind, saveDraft } from '@/database/form-drafts';
 import {
   closeTripFixture,
   insertAircraftFixture,
@@ -135,4 +135,12 @@ it('opens the Paywall for an unfinished trip once the trial is used up', async (
   await pressButton('New trip, unfinished');
 
   expect(await screen.findByRole('button', { name: /Restore purchases/ })).toBeVisible();
+});
+
+it('discards an unfinished trip with its swipe action', async () => {
+  const app = await renderTrips(insertNewTripDraft);
+  fireEvent.press(await screen.findByLabelText('Discard', { includeHiddenElements: true }));
+  await pressButton('Discard trip');
+
+  expect(await app.read((reader) => listDraftsByKind(reader, 'trip'))).toEqual([]);
 });
