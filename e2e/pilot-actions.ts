@@ -21,8 +21,7 @@ export async function startFirstTrip(page: Page, aircraft: AircraftInput) {
   await openPreview(page, 'empty');
   await pressButton(page, 'Get started');
   await pressButton(page, 'New trip');
-  await pressButton(page, 'Choose aircraft');
-  await pressButton(page, /Add aircraft$/);
+  await pressButton(page, 'Add aircraft');
   await fillField(page, 'Registration', aircraft.registration);
   if (aircraft.isTurboprop) await pressRadio(page, 'Turboprop');
   await fillFields(page, { 'Airframe hours': aircraft.hours, 'Airframe cycles': aircraft.cycles });

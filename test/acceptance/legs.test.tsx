@@ -7,7 +7,6 @@ it('AC-1 shows a flight time of 1.5 for Off 14:00 and On 15:30 on a fresh instal
   await renderApp({ showsWelcome: true });
   await pressButton('Get started');
   await pressButton('New trip');
-  await pressButton('Choose aircraft');
   await pressButton('Add aircraft');
   await fillField('Registration', 'N482TS');
   await pressRadio('1');

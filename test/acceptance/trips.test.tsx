@@ -51,7 +51,6 @@ it('AC-1 shows 1.5 hours on the trip for Off 14:00 and On 15:30', async () => {
 it('AC-1 reaches the first leg from a fresh install without visiting Library', async () => {
   await renderApp();
   await pressButton('New trip');
-  await pressButton('Choose aircraft');
   await pressButton('Add aircraft');
   await fillField('Registration', 'N482TS');
   await fillField('Airframe hours', '1200.0');

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowWithButton } from '@/components/ui/RowWithButton';
 import { formatMoneyTotals, sumByCurrency } from '@/domain/money';
 import { joinDetails } from '@/domain/text';
 import type { TripSheet } from '@/domain/trip';
 import { useAppNavigation } from '@/features/routes';
 import { useDraftsByParent } from '@/hooks/use-drafts';
-import { spacing } from '@/theme/metrics';
 import { useOpenExpense } from '../hooks/use-open-expense';
 
 /** One ListRow with the count and total, never null. Its button adds an expense in one tap. */
@@ -22,31 +20,23 @@ export function TripExpensesRow({ sheet }: { sheet: TripSheet }): ReactNode {
       ? 'None yet'
       : joinDetails(String(expenses.length), formatMoneyTotals(sumByCurrency(expenses)));
   return (
-    <View style={styles.row}>
-      <View style={styles.link}>
-        <ListRow
-          icon="receipt-outline"
-          title="Expenses"
-          subtitle={
-            <>
-              {summary}
-              {draftCount > 0 && (
-                <AppText variant="caption" color="warning">
-                  {` · ${draftCount} unfinished`}
-                </AppText>
-              )}
-            </>
-          }
-          hasChevron={false}
-          onPress={() => navigation.navigate('TripExpenses', { tripId: sheet.id })}
-        />
-      </View>
-      <IconButton icon="add" label="Add expense" isTinted onPress={() => openExpense(sheet.id)} />
-    </View>
+    <RowWithButton icon="add" label="Add expense" onPress={() => openExpense(sheet.id)}>
+      <ListRow
+        icon="receipt-outline"
+        title="Expenses"
+        subtitle={
+          <>
+            {summary}
+            {draftCount > 0 && (
+              <AppText variant="caption" color="warning">
+                {` · ${draftCount} unfinished`}
+              </AppText>
+            )}
+          </>
+        }
+        hasChevron={false}
+        onPress={() => navigation.navigate('TripExpenses', { tripId: sheet.id })}
+      />
+    </RowWithButton>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  link: { flex: 1 },
-});

@@ -30,6 +30,7 @@ import type { FormSource } from '@/operations/form-autosave';
 import { useServices } from '@/providers/app-context';
 import { useAircraftChoice } from '../hooks/use-aircraft-choice';
 import { useDeleteTrip } from '../hooks/use-delete-trip';
+import { AircraftButton } from './AircraftButton';
 import { NewTripSectionRows } from './NewTripSectionRows';
 import { TripHeaderCard } from './TripHeaderCard';
 import { TripMenuButton } from './TripMenuButton';
@@ -52,7 +53,7 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
     write: (transaction, header) => saveTripHeader(transaction, { ...header, id: tripId }),
   });
   const hasAircraft = useWatch({ control: form.control, name: 'aircraftId' }) !== null;
-  const pickAircraft = useAircraftChoice(form, tripId, props.addedAircraftId);
+  const { pickAircraft, addAircraft } = useAircraftChoice(form, tripId, props.addedAircraftId);
   const deleteTrip = useDeleteTrip({ runTransaction: form.discard, onDeleted: navigation.goBack });
   const hasUnfinishedLegs = useDraftsByParent(tripId, 'leg').length > 0;
   const hasLegs = sheet !== null && (sheet.legs.length > 0 || hasUnfinishedLegs);
@@ -89,7 +90,7 @@ function TripForm(props: Props & { source: FormSource<TripFormValues> }): ReactN
 
   function renderFooter(): ReactNode {
     if (!hasAircraft) {
-      return <Button label="Choose aircraft" icon="airplane-outline" onPress={pickAircraft} />;
+      return <AircraftButton onPick={pickAircraft} onAdd={addAircraft} />;
     }
     if (!hasLegs) {
       return <Button label="Add leg" icon="add" onPress={() => storeTrip.run(openFirstLeg)} />;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { UnfinishedRow } from '@/components/form/UnfinishedRow';
 import { useDialogs } from '@/components/overlay/use-dialogs';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { SwipeRow } from '@/components/ui/SwipeRow';
+import { RowWithButton } from '@/components/ui/RowWithButton';
 import { deleteDraft } from '@/database/form-drafts';
 import type { FormDraft } from '@/domain/form-draft';
 import { useAppNavigation } from '@/features/routes';
@@ -35,20 +35,14 @@ export function UnstoredTripRows({ drafts }: { drafts: FormDraft[] }): ReactNode
   return (
     <ListGroup>
       {drafts.map((draft) => (
-        <SwipeRow
+        <RowWithButton
           key={draft.recordId}
-          itemId={draft.recordId}
-          actions={[
-            {
-              label: 'Discard',
-              icon: 'trash-outline',
-              tone: 'danger',
-              onPress: () => confirmDiscard.run(draft),
-            },
-          ]}
+          icon="trash-outline"
+          label={`Discard ${draft.title}`}
+          onPress={() => confirmDiscard.run(draft)}
         >
           <UnfinishedRow draft={draft} onPress={() => openTrip.run(draft.recordId)} />
-        </SwipeRow>
+        </RowWithButton>
       ))}
     </ListGroup>
   );

@@ -12,14 +12,14 @@ import { useAction } from '@/hooks/use-action';
 import { useAppContext } from '@/providers/app-context';
 
 /**
- * Returns the function that opens the aircraft picker. A picked aircraft, or the addedAircraftId
- * with which quick-add returns, is applied once the trip's rules and the pilot allow it.
+ * A picked aircraft, or the addedAircraftId with which quick-add returns,
+ * is applied once the trip's rules and the pilot allow it.
  */
 export function useAircraftChoice(
   form: AutosavedForm<TripFormValues>,
   tripId: string,
   addedAircraftId: string | undefined,
-): () => void {
+): { pickAircraft(): void; addAircraft(): void } {
   const { database, services } = useAppContext();
   const navigation = useAppNavigation();
   const openPicker = useLibraryPicker();
@@ -50,19 +50,21 @@ export function useAircraftChoice(
     if (addedAircraftId) applyAddedAircraft(addedAircraftId);
   }, [addedAircraftId]);
 
-  return () => {
+  function addAircraft(registration?: string): void {
+    const aircraftId = services.createId();
+    navigation.navigate('AircraftEditor', { aircraftId, registration, tripId });
+  }
+
+  function pickAircraft(): void {
     const { aircraftId } = form.getValues();
     openPicker({
       kind: 'aircraft',
       title: 'Aircraft',
       selectedIds: aircraftId ? [aircraftId] : [],
       onChange: ([pickedId]) => pickedId && changeAircraft.run(pickedId),
-      onAdd: (registration) =>
-        navigation.navigate('AircraftEditor', {
-          aircraftId: services.createId(),
-          registration,
-          tripId,
-        }),
+      onAdd: addAircraft,
     });
-  };
+  }
+
+  return { pickAircraft, addAircraft };
 }

@@ -90,7 +90,7 @@ describe('a new trip', () => {
     await renderApp({ getRoutes: () => [{ name: 'Trip', params: { tripId: 'new' } }] });
     await pressButton(/^Legs/);
 
-    expect(await screen.findByRole('button', { name: 'Add aircraft' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Aircraft' })).toBeVisible();
   });
 
   it('stores and counts nothing when left untouched', async () => {

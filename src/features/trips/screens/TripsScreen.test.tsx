@@ -137,9 +137,9 @@ it('opens the Paywall for an unfinished trip once the trial is used up', async (
   expect(await screen.findByRole('button', { name: /Restore purchases/ })).toBeVisible();
 });
 
-it('discards an unfinished trip with its swipe action', async () => {
+it('discards an unfinished trip from its row', async () => {
   const app = await renderTrips(insertNewTripDraft);
-  fireEvent.press(await screen.findByLabelText('Discard', { includeHiddenElements: true }));
+  await pressButton('Discard New trip');
   await pressButton('Discard trip');
 
   expect(await app.read((reader) => listDraftsByKind(reader, 'trip'))).toEqual([]);
