@@ -36,7 +36,7 @@ const detailsSchema = yup.object({
   engine4Serial: createOptionalTextSchema('Engine 4 serial', TEXT_LIMITS.name),
 });
 
-export type ParsedAircraftForm = yup.InferType<typeof detailsSchema>;
+type ParsedAircraftForm = yup.InferType<typeof detailsSchema>;
 
 export function getAircraftFormValues(
   aircraft: Aircraft | null,
