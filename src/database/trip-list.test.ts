@@ -157,6 +157,8 @@ describe('what is owed', () => {
     await insertExpense(10_000);
     await insertExpense(8600, { currency: 'EUR' });
     await store.closeTrip(tripId);
+    // The payment date is the device's, so the clock is set to a local time.
+    store.services.clock.now = new Date(2027, 0, 10, 23, 30).getTime();
     await markPaid();
 
     expect((await store.getSheet(tripId)).payments).toMatchObject([
