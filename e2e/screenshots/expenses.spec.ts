@@ -49,7 +49,8 @@ test('expenses tab', async ({ page }) => {
   await pressButton(page, 'Close');
   await dragByTouch(page, 300, (box?.y ?? 0) + 10, -200, 0);
   await page.waitForTimeout(600);
-  await page.getByText('Delete', { exact: true }).filter({ visible: true }).first().click();
+  // Every row has a Delete action, and recycling reorders the rows in the DOM.
+  await page.mouse.click(335, (box?.y ?? 0) + 10);
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await page.waitForTimeout(600);
   await page.screenshot({ path: 'screenshots/expenses-undo.light.png' });

@@ -82,7 +82,8 @@ test('Paywall without prices, and with long prices', async ({ page }) => {
       "UPDATE entitlement SET trips_created = 5, is_active = 1, plan = 'annual', checked_at = 0",
     ),
   );
-  await pressButton(page, 'Subscribe');
+  // The label depends on whether Settings has read the changed row yet.
+  await pressButton(page, /^(Subscribe|Check subscription)$/);
   await captureScreen(page, 'store-paywall-offline', {
     scrollTo: page.getByText("Can't reach the App Store"),
   });
