@@ -49,6 +49,9 @@ test('a 30-leg trip with 100 receipts prints in full from under 16 MB of HTML', 
   expect(imageCount).toBe(101);
   expect(text).toContain('30 Dec 30 PANC KMMU');
   expect(text).toContain('End of remarks.');
+  // Text extraction may return a Kangxi radical for a kanji with the same glyph.
+  expect(text.normalize('NFKC')).toContain('羽田');
+  expect(text).toContain('Chez Inés');
   expect(text).toContain('4,197,530.52 USD 4,950,000 JPY 2,838.00 EUR');
   expect(text).toContain('R100 · Handling');
   const blankPageTexts = pageTexts.filter((pageText) => !/Dec|Leg|Totals|Squawk/.test(pageText));

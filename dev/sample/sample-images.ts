@@ -6,6 +6,7 @@ const ASSET_MODULES = {
   handling: require('./images/handling.jpg') as number,
   hotel: require('./images/hotel.jpg') as number,
   catering: require('./images/catering.jpg') as number,
+  gear: require('./images/gear.jpg') as number,
   taxi: require('./images/taxi.jpg') as number,
 };
 

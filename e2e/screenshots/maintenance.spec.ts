@@ -67,7 +67,7 @@ test('squawks', async ({ page }) => {
   await openPreview(page);
   const { aircraftId, closedTripId, tripId } = await insertBusyAircraft(page);
   await page.evaluate(async () => {
-    const image = await preview.loadSampleImage('handling');
+    const image = await preview.loadSampleImage('gear');
     await preview.savePhoto(
       await preview.openContext(),
       { kind: 'squawk', id: 'hydraulics' },

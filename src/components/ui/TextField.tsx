@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '@/theme/metrics';
 import { useColors, useColorSchemeName } from '@/theme/theme-context';
@@ -28,6 +28,14 @@ export function TextField(props: TextFieldProps): ReactNode {
   const scheme = useColorSchemeName();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(error !== undefined, isFocused);
+  const dismissTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  /** setFocusTo reports nothing, so a field that gets no blur after it was the last one. */
+  function focusNextField(): void {
+    KeyboardController.setFocusTo('next');
+    clearTimeout(dismissTimerRef.current);
+    dismissTimerRef.current = setTimeout(() => Keyboard.dismiss(), FOCUS_CHANGE_DELAY_MS);
+  }
 
   return (
     <Field
@@ -45,12 +53,14 @@ export function TextField(props: TextFieldProps): ReactNode {
           keyboardAppearance={scheme}
           placeholderTextColor={colors.muted}
           {...(!inputProps.multiline && NEXT_FIELD_PROPS)}
+          onSubmitEditing={inputProps.multiline ? undefined : focusNextField}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
           }}
           onBlur={() => {
+            clearTimeout(dismissTimerRef.current);
             setIsFocused(false);
             onBlur?.();
           }}
@@ -73,12 +83,13 @@ export function TextField(props: TextFieldProps): ReactNode {
   );
 }
 
+const FOCUS_CHANGE_DELAY_MS = 300;
+
 // Number pads on iOS have no return key; the keyboard toolbar moves between those fields.
 const NEXT_FIELD_PROPS: TextInputProps = {
   // On iOS a returnKeyType adds a second toolbar to a number pad.
   returnKeyType: Platform.OS === 'android' ? 'next' : undefined,
   submitBehavior: 'submit',
-  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
 
 const styles = StyleSheet.create({
