@@ -24,7 +24,9 @@ test('a database of a newer version', async ({ page }) => {
 
 test('a database that does not open', async ({ page }) => {
   await openPreview(page, 'empty');
-  await writeRecords(page, (transaction) => transaction.runScript('DROP TABLE entitlement'));
+  await writeRecords(page, (transaction) =>
+    transaction.runScript('ALTER TABLE entitlement RENAME TO unreadable'),
+  );
   await reloadPreview(page);
   await page.getByText("Couldn't open your records").waitFor();
   await captureScreen(page, 'failure-startup');
@@ -42,7 +44,9 @@ test('a screen that crashes', async ({ page }) => {
 
 test('a read that fails', async ({ page }) => {
   await openPreview(page);
-  await writeRecords(page, (transaction) => transaction.runScript('DROP TABLE form_drafts'));
+  await writeRecords(page, (transaction) =>
+    transaction.runScript('ALTER TABLE form_drafts RENAME TO unreadable'),
+  );
   await openNewPilot(page);
   await page.getByText("Couldn't load this").waitFor();
   await captureScreen(page, 'failure-load');
