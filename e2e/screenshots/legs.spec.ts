@@ -134,3 +134,11 @@ test('leg of a closed trip', async ({ page }) => {
   await pressButton(page, /^Leg 1 /);
   await captureScreen(page, 'legs-details');
 });
+
+test('date sheet', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, /^Leg in progress/);
+  await pressButton(page, /^Leg 1 /);
+  await pressButton(page, /date/i);
+  await captureScreen(page, 'legs-date');
+});
